@@ -1,0 +1,9 @@
+import de from "~/locales/de.json";
+import en from "~/locales/en.json";
+import es from "~/locales/es.json";
+import fr from "~/locales/fr.json";
+import it from "~/locales/it.json";
+import zhHans from "~/locales/zh-Hans.json";
+import zhHant from "~/locales/zh-Hant.json";
+
+export const TRANSLATIONS = { en, "zh-Hans": zhHans, "zh-Hant": zhHant, fr, it, es, de };
