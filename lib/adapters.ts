@@ -1,0 +1,55 @@
+import type { ComponentType, Ref } from "react";
+import type { SshClient } from "~/lib/ssh/ssh-client";
+
+export type Unsubscribe = () => void;
+
+/** Synchronous storage for everything that is not a secret. */
+export interface KeyValueStore {
+  getItem(key: string): string | null;
+  setItem(key: string, value: string): void;
+  deleteItem(key: string): void;
+  deleteAllItems(): void;
+}
+
+/** The platform's keychain. Keys must match `[\w.-]+`. */
+export interface SecureStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  deleteItem(key: string): Promise<void>;
+}
+
+export interface NetworkMonitor {
+  /** Reports the current state, then every change, a switch between two networks included. */
+  subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
+}
+
+export interface AppStateMonitor {
+  /** Reports each move to or from the background. The iOS state `inactive` is foreground. */
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface WebViewHandle {
+  postMessage(message: string): void;
+  requestFocus(): void;
+}
+
+export interface WebViewProps {
+  ref?: Ref<WebViewHandle>;
+  /** A page from `webview/generated/`. It can load nothing and navigate nowhere. */
+  html: string;
+  accessibilityLabel: string;
+  onMessage(message: string): void;
+}
+
+/** Everything that touches the device. An entry point builds it and passes it to `registerApp`. */
+export interface Adapters {
+  sshClient: SshClient;
+  keyValueStore: KeyValueStore;
+  secureStore: SecureStore;
+  networkMonitor: NetworkMonitor;
+  appStateMonitor: AppStateMonitor;
+  /** Returns the device's BCP 47 language tags, most preferred first. */
+  getLanguageTags(): string[];
+  /** Fills its parent, and loads the page again when the OS ends the page's process. */
+  WebView: ComponentType<WebViewProps>;
+}

@@ -1,0 +1,31 @@
+import { AppError, type ErrorCode, getErrorMessage } from "~/lib/errors/app-error";
+
+/** The native sockets report only a message, so these cover the texts of Node, Android and iOS. */
+const ERROR_PATTERNS: [RegExp, ErrorCode][] = [
+  [/ENOTFOUND|EAI_|unable to resolve host|not known|name resolution/i, "hostNotFound"],
+  [/ECONNREFUSED|connection refused/i, "refused"],
+  [/EHOSTUNREACH|no route to host|host unreachable/i, "noRouteToHost"],
+  [/ENETUNREACH|EHOSTDOWN|network is (unreachable|down)|host is down/i, "networkUnreachable"],
+  [/ETIMEDOUT|timed out|timeout|after \d+ms$/i, "timeout"],
+  [/no matching|no mutual/i, "noCommonAlgorithm"],
+  [/identification|greeting|header line|protocol version/i, "notSsh"],
+  [/administratively prohibited|channel open failure: open failed/i, "forwardingDenied"],
+  [/too many authentication failures/i, "authFailed"],
+];
+
+/** Classifies a failure of the socket or of the SSH transport. */
+export function classifyTransportError(error: unknown): AppError {
+  if (error instanceof AppError) return error;
+
+  // Node reports a failure on several addresses with a code and an empty message.
+  const hasCode = typeof error === "object" && error !== null && "code" in error;
+  const message = getErrorMessage(error) || String(hasCode ? error.code : error);
+  const [, code = "disconnected"] = ERROR_PATTERNS.find(([pattern]) => pattern.test(message)) ?? [];
+  return new AppError(code, message);
+}
+
+/** ssh2 sets a numeric `reason` only when the server answered with SSH_MSG_CHANNEL_OPEN_FAILURE. */
+export function classifyChannelError(error: Error): AppError {
+  const isRefused = "reason" in error && typeof error.reason === "number";
+  return new AppError(isRefused ? "channelRefused" : "requestDenied", error.message);
+}
