@@ -1,0 +1,61 @@
+import { createStore } from "zustand/vanilla";
+import type { ServerStore } from "./server-store";
+import type { AppError } from "~/lib/errors/app-error";
+import type { UsageLevel } from "~/lib/metrics/usage-level";
+import { getStoredStatus, type ServerCheck } from "~/lib/servers/server-state";
+
+/** An unchanged result is recorded at most this often, so that a sample re-renders only its card. */
+const CHECK_REFRESH_INTERVAL_MS = 45_000;
+
+interface CheckState {
+  checks: Partial<Record<string, ServerCheck>>;
+  /** Records the result of a login or a poll, and stores the status that follows from it. */
+  recordCheck(serverId: string, error: AppError | null, usageLevel?: UsageLevel): void;
+  clearCheck(serverId: string): void;
+}
+
+function isRedundantCheck(previous: ServerCheck | undefined, current: ServerCheck): boolean {
+  return (
+    previous !== undefined &&
+    previous.error?.code === current.error?.code &&
+    previous.usageLevel === current.usageLevel &&
+    Math.abs(current.checkedAt - previous.checkedAt) < CHECK_REFRESH_INTERVAL_MS
+  );
+}
+
+export function createCheckStore(serverStore: ServerStore) {
+  function storeStatus(serverId: string, error: AppError | null): void {
+    const { getServer, updateServer } = serverStore.getState();
+    const previousStatus = getServer(serverId).status;
+    const status = getStoredStatus(error);
+    // Only accepting the new key, or a login with the trusted one, ends a mismatch.
+    const isMismatchUnresolved =
+      previousStatus === "hostKeyMismatch" && (status === "offline" || status === "unknown");
+    if (status === previousStatus || isMismatchUnresolved) return;
+
+    updateServer(
+      serverId,
+      status === "online" ? { status, lastSeenAt: new Date().toISOString() } : { status }
+    );
+  }
+
+  return createStore<CheckState>((set, get) => ({
+    checks: {},
+
+    recordCheck(serverId, error, usageLevel) {
+      const previousCheck = get().checks[serverId];
+      const check = {
+        checkedAt: Date.now(),
+        error,
+        usageLevel: usageLevel ?? previousCheck?.usageLevel ?? "normal",
+      };
+      storeStatus(serverId, error);
+      if (!isRedundantCheck(previousCheck, check))
+        set({ checks: { ...get().checks, [serverId]: check } });
+    },
+
+    clearCheck(serverId) {
+      set({ checks: { ...get().checks, [serverId]: undefined } });
+    },
+  }));
+}

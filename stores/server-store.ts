@@ -1,0 +1,72 @@
+import { z } from "zod";
+import { createStore } from "zustand/vanilla";
+import type { Unsubscribe } from "~/lib/adapters";
+import { AppError } from "~/lib/errors/app-error";
+import { type Server, serverSchema } from "~/lib/servers/server";
+import { sortServersByName } from "~/lib/servers/server-list";
+import type { DocumentStorage } from "~/lib/storage/document-storage";
+
+const DOCUMENT_KEY = "servers";
+
+interface ServerStoreState {
+  /** Sorted by name. */
+  servers: Server[];
+  serversById: Map<string, Server>;
+  /** Throws `serverNotFound` for an unknown id. */
+  getServer(serverId: string): Server;
+  addServers(servers: Server[]): void;
+  updateServer(serverId: string, changes: Partial<Server>): void;
+  removeServer(serverId: string): void;
+}
+
+export type ServerStore = ReturnType<typeof createServerStore>;
+
+function indexServers(servers: Server[]) {
+  return { servers, serversById: new Map(servers.map((server) => [server.id, server])) };
+}
+
+/** The saved server records. Use `serverActions` for a change that affects secrets or connections. */
+export function createServerStore(storage: DocumentStorage) {
+  return createStore<ServerStoreState>((set, get) => {
+    function saveServers(servers: Server[]): void {
+      storage.saveDocument(DOCUMENT_KEY, servers);
+      set(indexServers(servers));
+    }
+
+    return {
+      ...indexServers(storage.loadDocument(DOCUMENT_KEY, z.array(serverSchema)) ?? []),
+
+      getServer(serverId) {
+        const server = get().serversById.get(serverId);
+        if (!server) throw new AppError("serverNotFound", `no server has the id ${serverId}`);
+        return server;
+      },
+
+      addServers(servers) {
+        saveServers(sortServersByName([...get().servers, ...servers]));
+      },
+
+      updateServer(serverId, changes) {
+        const servers = get().servers.map((server) =>
+          server.id === serverId ? { ...server, ...changes } : server
+        );
+        saveServers(changes.name === undefined ? servers : sortServersByName(servers));
+      },
+
+      removeServer(serverId) {
+        saveServers(get().servers.filter((server) => server.id !== serverId));
+      },
+    };
+  });
+}
+
+export function subscribeToServerDeletion(
+  serverStore: ServerStore,
+  listener: (serverId: string) => void
+): Unsubscribe {
+  return serverStore.subscribe(({ serversById }, previousState) => {
+    previousState.servers
+      .filter(({ id }) => !serversById.has(id))
+      .forEach(({ id }) => listener(id));
+  });
+}
