@@ -1,0 +1,32 @@
+import { useEffect } from "react";
+import {
+  cancelAnimation,
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from "react-native-reanimated";
+import { AnimatedView } from "./AnimatedView";
+import { mergeClassNames } from "./merge-class-names";
+
+const PULSE_DURATION_MS = 800;
+const MIN_OPACITY = 0.45;
+
+/** A pulsing block that `className` sizes like the content it stands for. */
+export function Skeleton({ className }: { className: string }) {
+  const opacity = useSharedValue(1);
+  const style = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(MIN_OPACITY, { duration: PULSE_DURATION_MS }), -1, true));
+    return () => cancelAnimation(opacity);
+  }, [opacity]);
+
+  return (
+    <AnimatedView
+      aria-hidden
+      className={mergeClassNames("rounded-md bg-muted", className)}
+      style={style}
+    />
+  );
+}

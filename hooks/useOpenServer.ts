@@ -1,0 +1,16 @@
+import { useRouter } from "expo-router";
+import { useIsWideLayout } from "./useIsWideLayout";
+import { useServices } from "./useServices";
+import type { ServerSegment } from "~/stores/server-selection-store";
+
+/** Returns a function that opens Server detail from the Dashboard: in its pane, or as a screen. */
+export function useOpenServer() {
+  const router = useRouter();
+  const { serverSelectionStore } = useServices();
+  const isWideLayout = useIsWideLayout();
+
+  return function openServer(serverId: string, segment: ServerSegment = "overview"): void {
+    serverSelectionStore.setState({ serverId, segment });
+    if (!isWideLayout) router.navigate(`/servers/${serverId}`);
+  };
+}
