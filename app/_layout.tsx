@@ -1,0 +1,4 @@
+export { CrashScreen as ErrorBoundary } from "~/components/root/CrashScreen";
+export { RootLayout as default } from "~/components/root/RootLayout";
+
+export const unstable_settings = { anchor: "(tabs)" };

@@ -1,0 +1,60 @@
+import { FlashList, type ViewToken } from "@shopify/flash-list";
+import { useCallback, useMemo, useState } from "react";
+import { ServerCard } from "./ServerCard";
+import { RefreshIndicator } from "~/components/ui/RefreshIndicator";
+import { useContentPadding } from "~/hooks/useContentPadding";
+import { useServerPolling } from "~/hooks/useServerPolling";
+import type { Server } from "~/lib/servers/server";
+
+/** A card that only passes by during a fast scroll opens no connection. */
+const VIEWABILITY_CONFIG = { minimumViewTime: 100, itemVisiblePercentThreshold: 1 };
+/** A new sort order must not scroll the list to follow its previous first card. */
+const FIXED_SCROLL_OFFSET = { disabled: true };
+
+interface ServerCardListProps {
+  servers: Server[];
+  selectedServerId: string | undefined;
+  isRefreshing: boolean;
+  onRefresh(): void;
+}
+
+/** The cards. It polls the servers whose card is on screen. */
+export function ServerCardList({
+  servers,
+  selectedServerId,
+  isRefreshing,
+  onRefresh,
+}: ServerCardListProps) {
+  // FlashList reports a change of the visible indexes, but no change of the items at those indexes.
+  const [visibleIndexes, setVisibleIndexes] = useState<number[]>([]);
+  useServerPolling(
+    useMemo(
+      () => visibleIndexes.flatMap((index) => servers[index]?.id ?? []),
+      [servers, visibleIndexes]
+    )
+  );
+
+  const handleViewableItemsChanged = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<Server>[] }) => {
+      setVisibleIndexes(viewableItems.flatMap(({ index }) => index ?? []));
+    },
+    []
+  );
+
+  return (
+    <FlashList
+      data={servers}
+      keyExtractor={(server) => server.id}
+      renderItem={({ item }) => (
+        <ServerCard server={item} isSelected={item.id === selectedServerId} />
+      )}
+      contentContainerStyle={useContentPadding()}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={handleViewableItemsChanged}
+      refreshControl={<RefreshIndicator refreshing={isRefreshing} onRefresh={onRefresh} />}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import HardDrive from "lucide-react-native/icons/hard-drive";
+import { useTranslation } from "react-i18next";
+import { DiskRow } from "./DiskRow";
+import { MetricCard } from "./MetricCard";
+import { Badge } from "~/components/ui/Badge";
+import { Text } from "~/components/ui/Text";
+import type { MetricSample } from "~/lib/metrics/metric-sample";
+
+export function DisksCard({ sample, isStale }: { sample: MetricSample; isStale: boolean }) {
+  const { t } = useTranslation();
+  const { disks, areDisksStale } = sample;
+
+  return (
+    <MetricCard
+      icon={HardDrive}
+      color="disk"
+      title={t("overview.disks")}
+      trailing={areDisksStale && <Badge color="warning" label={t("overview.disksStale.badge")} />}
+    >
+      {areDisksStale && <Text variant="caption">{t("overview.disksStale.message")}</Text>}
+      {disks.length === 0 && !areDisksStale && (
+        <Text variant="caption">{t("overview.noDisks")}</Text>
+      )}
+      {disks.map((disk) => (
+        <DiskRow key={disk.mount} disk={disk} isStale={isStale || areDisksStale} />
+      ))}
+    </MetricCard>
+  );
+}

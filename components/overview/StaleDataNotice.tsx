@@ -1,0 +1,42 @@
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { useTranslation } from "react-i18next";
+import { ServerRemedyButton } from "~/components/servers/ServerRemedyButton";
+import { ErrorNotice } from "~/components/ui/ErrorNotice";
+import { Notice } from "~/components/ui/Notice";
+import { Text } from "~/components/ui/Text";
+import { useLastSeenText } from "~/hooks/useLastSeenText";
+import { useServerState } from "~/hooks/useServerState";
+import type { Server } from "~/lib/servers/server";
+
+/** Says why the metrics below it are not current. */
+export function StaleDataNotice({ server }: { server: Server }) {
+  const { t } = useTranslation();
+  const { state, error } = useServerState(server);
+  const lastSeenText = useLastSeenText(server);
+
+  if (state === "noNetwork") {
+    return (
+      <Notice
+        tone="warning"
+        icon={WifiOff}
+        title={t("dashboard.noNetwork.title")}
+        message={lastSeenText ?? undefined}
+      />
+    );
+  }
+  if (!error) return null;
+
+  return (
+    <ErrorNotice error={error}>
+      <Text variant="secondary" className="mt-1">
+        {lastSeenText}
+      </Text>
+      <ServerRemedyButton
+        server={server}
+        variant="outline"
+        size="small"
+        className="mt-3 self-start"
+      />
+    </ErrorNotice>
+  );
+}

@@ -1,0 +1,55 @@
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { TABS } from "./tabs";
+import { Icon } from "~/components/ui/Icon";
+import { Text } from "~/components/ui/Text";
+import { Touchable } from "~/components/ui/Touchable";
+import { mergeClassNames } from "~/components/ui/merge-class-names";
+import { useIsWideLayout } from "~/hooks/useIsWideLayout";
+
+/** The bottom tab bar, or the side rail on a wide window. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const isRail = useIsWideLayout();
+  const tabs = TABS.filter(({ routeName }) => state.routeNames.includes(routeName));
+  const edgePadding = isRail ? { paddingTop: insets.top } : { paddingRight: insets.right };
+
+  return (
+    <View
+      role="tablist"
+      className={mergeClassNames(
+        "border-border bg-chrome",
+        isRail ? "border-r" : "flex-row border-t"
+      )}
+      style={{ paddingLeft: insets.left, paddingBottom: insets.bottom, ...edgePadding }}
+    >
+      {tabs.map(({ routeName, labelKey, icon }) => {
+        const isSelected = state.routes[state.index]?.name === routeName;
+        const color = isSelected ? "primary" : "muted-foreground";
+        return (
+          <Touchable
+            key={routeName}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(routeName)}
+            className={mergeClassNames(
+              "items-center justify-center gap-1",
+              isRail ? "max-h-[72px] min-w-[84px] flex-1 px-1.5" : "h-14 min-w-12 grow"
+            )}
+          >
+            <Icon icon={icon} color={color} size={23} />
+            <Text
+              color={color}
+              numberOfLines={1}
+              allowFontScaling={false}
+              className="font-sans-medium text-[11px] leading-[14px]"
+            >
+              {t(labelKey)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { ServerSubtitle } from "./ServerSubtitle";
+import { SEGMENTS } from "./segments";
+import { ServerStatusBadge } from "~/components/servers/ServerStatusBadge";
+import { IconButton } from "~/components/ui/IconButton";
+import { NavigationBar } from "~/components/ui/NavigationBar";
+import { SegmentedControl } from "~/components/ui/SegmentedControl";
+import { TitleBar } from "~/components/ui/TitleBar";
+import { useServerMenu } from "~/hooks/useServerMenu";
+import { useServerPolling } from "~/hooks/useServerPolling";
+import { useServices } from "~/hooks/useServices";
+import type { Server } from "~/lib/servers/server";
+
+interface ServerDetailProps {
+  server: Server;
+  /** "pane" is the right half of the Dashboard on a wide window. */
+  presentation: "screen" | "pane";
+}
+
+export function ServerDetail({ server, presentation }: ServerDetailProps) {
+  const { t } = useTranslation();
+  const { serverSelectionStore } = useServices();
+  const segment = useStore(serverSelectionStore, (state) =>
+    state.serverId === server.id ? state.segment : "overview"
+  );
+  const showServerMenu = useServerMenu(server);
+  useServerPolling(useMemo(() => [server.id], [server.id]));
+
+  const isPane = presentation === "pane";
+  const Header = isPane ? TitleBar : NavigationBar;
+  const SegmentContent = SEGMENTS.find(({ name }) => name === segment)?.Content;
+
+  return (
+    <>
+      <Header title={server.name} subtitle={<ServerSubtitle server={server} />}>
+        <ServerStatusBadge server={server} />
+        <IconButton
+          variant={isPane ? "muted" : "plain"}
+          icon={Ellipsis}
+          label={t("common.moreActions")}
+          onPress={showServerMenu}
+        />
+      </Header>
+      <View className="px-4 pb-3">
+        <SegmentedControl
+          options={SEGMENTS.map(({ name }) => ({ value: name, label: t(`segments.${name}`) }))}
+          selectedValue={segment}
+          onChange={(name) => serverSelectionStore.setState({ serverId: server.id, segment: name })}
+        />
+      </View>
+      {SegmentContent && <SegmentContent server={server} />}
+    </>
+  );
+}

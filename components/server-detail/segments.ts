@@ -1,0 +1,12 @@
+import type { ComponentType } from "react";
+import { OverviewSegment } from "~/components/overview/OverviewSegment";
+import type { Server } from "~/lib/servers/server";
+import type { ServerSegment } from "~/stores/server-selection-store";
+
+interface SegmentDefinition {
+  name: ServerSegment;
+  /** Fills the space below the segmented control. */
+  Content: ComponentType<{ server: Server }>;
+}
+
+export const SEGMENTS: SegmentDefinition[] = [{ name: "overview", Content: OverviewSegment }];

@@ -1,0 +1,60 @@
+import PlugZap from "lucide-react-native/icons/plug-zap";
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import type { ServerFormPartProps } from "./server-form-props";
+import { Button } from "~/components/ui/Button";
+import { ErrorNotice } from "~/components/ui/ErrorNotice";
+import { Notice } from "~/components/ui/Notice";
+import { useAsyncAction } from "~/hooks/useAsyncAction";
+import { useFormatters } from "~/hooks/useFormatters";
+import type { ServerFormOutput } from "~/lib/servers/server-form";
+
+const LOGIN_FIELDS = [
+  "host",
+  "port",
+  "username",
+  "authType",
+  "password",
+  "keyId",
+  "passphrase",
+  "jumpServerId",
+] as const;
+
+interface ConnectionTestProps extends ServerFormPartProps {
+  testConnection(formOutput: ServerFormOutput): Promise<number>;
+}
+
+export function ConnectionTest({ form, testConnection }: ConnectionTestProps) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { run, isRunning, result: durationMs, error } = useAsyncAction(testConnection);
+  const currentLogin = JSON.stringify(useWatch({ control: form.control, name: LOGIN_FIELDS }));
+  const [testedLogin, setTestedLogin] = useState<string>();
+  const isResultCurrent = testedLogin === currentLogin;
+
+  function startTest(formOutput: ServerFormOutput): void {
+    setTestedLogin(currentLogin);
+    void run(formOutput);
+  }
+
+  return (
+    <>
+      {isResultCurrent && error && <ErrorNotice error={error} />}
+      {isResultCurrent && durationMs !== undefined && (
+        <Notice
+          tone="success"
+          title={t("serverForm.test.successTitle")}
+          message={t("serverForm.test.successMessage", { duration: formatNumber(durationMs) })}
+        />
+      )}
+      <Button
+        variant="outline"
+        icon={PlugZap}
+        label={t("serverForm.test.action")}
+        isBusy={isRunning}
+        onPress={form.handleSubmit(startTest)}
+      />
+    </>
+  );
+}
