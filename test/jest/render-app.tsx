@@ -1,0 +1,64 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { renderRouter } from "expo-router/testing-library";
+import { Dimensions } from "react-native";
+import { ServicesProvider } from "~/components/root/ServicesProvider";
+import { createAppInstanceStore } from "~/stores/app-instance-store";
+import { registerCleanup } from "~/test/cleanup";
+import { createTestAdapters } from "~/test/fakes/create-test-adapters";
+import { TEST_SECRET } from "~/test/test-services";
+
+export const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+export const TABLET_WINDOW = { width: 1194, height: 834, scale: 2, fontScale: 1 };
+
+/** Runs the fake timers and the promises that they start. */
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Finishes pending renders, list layout and sheet animations. */
+export async function flushUpdates() {
+  await advanceTime(0);
+  await advanceTime(200);
+  await advanceTime(0);
+}
+
+export async function resizeWindow(window: typeof PHONE_WINDOW) {
+  act(() => Dimensions.set({ window }));
+  await flushUpdates();
+}
+
+export async function pressControl(name: string | RegExp, role = "button") {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await flushUpdates();
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime(0);
+}
+
+/** Renders the real routes on fake adapters, with fake timers. */
+export async function renderApp({
+  initialUrl = "/",
+  adapters = createTestAdapters(),
+  servers = [],
+  window = PHONE_WINDOW,
+  isSetupComplete = true,
+} = {}) {
+  const appInstanceStore = createAppInstanceStore(adapters);
+  const services = appInstanceStore.getState();
+  registerCleanup(() => act(() => appInstanceStore.getState().dispose()));
+
+  if (isSetupComplete) services.settingsStore.getState().updateSettings({ isSetupComplete });
+  for (const server of servers) await services.serverActions.saveServer(server, TEST_SECRET);
+
+  Dimensions.set({ window });
+  renderRouter("./app", {
+    initialUrl,
+    wrapper: ({ children }) => (
+      <ServicesProvider appInstanceStore={appInstanceStore}>{children}</ServicesProvider>
+    ),
+  });
+  await flushUpdates();
+  return { services, adapters, sshClient: adapters.sshClient };
+}

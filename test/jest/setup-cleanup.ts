@@ -1,0 +1,3 @@
+import { runCleanups } from "~/test/cleanup";
+
+afterEach(runCleanups);
