@@ -1,0 +1,49 @@
+import { mkdirSync, renameSync, writeFileSync } from "node:fs";
+import { delimiter, dirname, join } from "node:path";
+import type { DemoHost, HostProfile } from "./host-profiles";
+import { createMetricsSimulation } from "./simulated-metrics";
+import { createTemporaryDirectory } from "~/test/temporary-directory";
+
+const STAND_IN_DIRECTORY = join(__dirname, "bin");
+const SIMULATED_PATH_PATTERN = /(?<![\w/])\/(proc\/|sys\/|etc\/os-release)/g;
+const KILOBYTES_PER_GIGABYTE = 1024 * 1024;
+
+function buildDiskTable({ disks }: HostProfile): string {
+  return disks
+    .map(
+      ({ source, mount, totalGB, usedPct }) =>
+        `${source} ${totalGB * KILOBYTES_PER_GIGABYTE} ${usedPct} ${mount}\n`
+    )
+    .join("");
+}
+
+/** Returns the environment and the script filter that make this computer answer as `host`. */
+export function createSimulatedHost(host: DemoHost, profile: HostProfile) {
+  const rootDirectory = createTemporaryDirectory();
+  const generateMetricFiles = createMetricsSimulation(profile);
+
+  function writeFiles(contentsByPath: Record<string, string>): void {
+    for (const [relativePath, content] of Object.entries(contentsByPath)) {
+      const filePath = join(rootDirectory, relativePath);
+      mkdirSync(dirname(filePath), { recursive: true });
+      // The rename keeps a script that is running from reading a partial file.
+      writeFileSync(`${filePath}.new`, content);
+      renameSync(`${filePath}.new`, filePath);
+    }
+  }
+
+  writeFiles({ disks: buildDiskTable(profile) });
+
+  return {
+    env: {
+      PATH: `${STAND_IN_DIRECTORY}${delimiter}${process.env.PATH}`,
+      DEMO_HOST: host.name,
+      DEMO_ROOT: rootDirectory,
+    },
+
+    rewriteScript(script: string): string {
+      writeFiles(generateMetricFiles());
+      return script.replace(SIMULATED_PATH_PATTERN, `${rootDirectory}/$1`);
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import type { Adapters } from "~/lib/adapters";
+import { createServer } from "~/lib/servers/server";
+import { getTrustFields } from "~/lib/ssh/connect-to-server";
+import { createServices } from "~/stores/create-services";
+import { fetchBridgeSession } from "./bridge-client";
+
+/** Saves the demo data through the app's own services. */
+export async function seedDemoData(adapters: Adapters): Promise<void> {
+  const { demoLogins } = await fetchBridgeSession();
+  const services = createServices(adapters);
+  services.settingsStore.getState().updateSettings({ isSetupComplete: true });
+
+  for (const { password, hostKey, ...address } of demoLogins) {
+    const server = createServer({
+      ...address,
+      authType: "password",
+      keyId: null,
+      pollSec: 2,
+      jumpServerId: null,
+      startupCommand: null,
+    });
+    await services.serverActions.saveServer(
+      { ...server, ...getTrustFields(hostKey), id: address.name },
+      { password, passphrase: null }
+    );
+  }
+  services.dispose();
+}
