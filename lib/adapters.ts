@@ -1,4 +1,5 @@
 import type { ComponentType, Ref } from "react";
+import type { LocalFiles } from "~/lib/local-files/local-files";
 import type { SshClient } from "~/lib/ssh/ssh-client";
 
 export type Unsubscribe = () => void;
@@ -46,6 +47,7 @@ export interface Adapters {
   sshClient: SshClient;
   keyValueStore: KeyValueStore;
   secureStore: SecureStore;
+  localFiles: LocalFiles;
   networkMonitor: NetworkMonitor;
   appStateMonitor: AppStateMonitor;
   /** Returns the device's BCP 47 language tags, most preferred first. */

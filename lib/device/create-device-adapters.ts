@@ -2,6 +2,7 @@ import { getLocales } from "expo-localization";
 import { DeviceWebView } from "./DeviceWebView";
 import { appStateMonitor } from "./app-state-monitor";
 import { createKeyValueStore } from "./key-value-store";
+import { localFiles } from "./local-files";
 import { networkMonitor } from "./network-monitor";
 import { openSocket } from "./open-socket";
 import { secureStore } from "./secure-store";
@@ -13,6 +14,7 @@ export function createDeviceAdapters(): Adapters {
     sshClient: createSsh2Client(openSocket),
     keyValueStore: createKeyValueStore(),
     secureStore,
+    localFiles,
     networkMonitor,
     appStateMonitor,
     getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
