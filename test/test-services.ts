@@ -3,6 +3,7 @@ import { createTestAdapters } from "./fakes/create-test-adapters";
 import { FAKE_HOST_KEY } from "./fakes/fake-ssh-client";
 import { openLoopbackSocket } from "./servers/sockets";
 import type { SshLogin } from "./servers/ssh-login";
+import { waitUntil } from "./wait-until";
 import type { Adapters } from "~/lib/adapters";
 import { createServer, type Server } from "~/lib/servers/server";
 import { createSsh2Client } from "~/lib/ssh/ssh2-client";
@@ -78,4 +79,27 @@ export async function pollServer(services: Services, { id }: Server) {
     error: services.checkStore.getState().checks[id]?.error,
     sample: services.metricsStores.getStore(id).getState().latestSample,
   };
+}
+
+/** Saves a server that `FakeSshClient` answers for. */
+export async function addFakeServer(
+  services: Services,
+  overrides: Partial<Server> = {}
+): Promise<Server> {
+  const server = buildServer(overrides);
+  await services.serverActions.saveServer(server, TEST_SECRET);
+  return server;
+}
+
+/** Builds the app's services on fakes, with one saved server. */
+export async function createServicesWithServer(overrides: Partial<Server> = {}) {
+  const adapters = createTestAdapters();
+  const services = createTestServices(adapters);
+  const server = await addFakeServer(services, overrides);
+  const target = { serverId: server.id, isInteractive: true };
+  return { adapters, services, server, target, sshClient: adapters.sshClient };
+}
+
+export function waitForPrompt(services: Services) {
+  return waitUntil(() => services.promptStore.getState().prompts[0]);
 }

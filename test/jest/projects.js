@@ -29,6 +29,7 @@ const baseProject = {
 const nodeProject = {
   ...baseProject,
   testEnvironment: "node",
+  transform: { "\\.m?[jt]sx?$": "babel-jest" },
   setupFilesAfterEnv: ["<rootDir>/test/jest/setup-cleanup.ts"],
 };
 

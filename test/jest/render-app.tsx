@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
 import { Dimensions } from "react-native";
 import { ServicesProvider } from "~/components/root/ServicesProvider";
@@ -54,11 +55,16 @@ export async function renderApp({
 
   Dimensions.set({ window });
   renderRouter("./app", {
-    initialUrl,
     wrapper: ({ children }) => (
       <ServicesProvider appInstanceStore={appInstanceStore}>{children}</ServicesProvider>
     ),
   });
   await flushUpdates();
+
+  // The app ignores the URL that it starts with, so the test navigates as a screen does.
+  if (initialUrl !== "/") {
+    act(() => router.navigate(initialUrl));
+    await flushUpdates();
+  }
   return { services, adapters, sshClient: adapters.sshClient };
 }
