@@ -10,6 +10,7 @@ export interface KeyValueStore {
   setItem(key: string, value: string): void;
   deleteItem(key: string): void;
   deleteAllItems(): void;
+  isEmpty(): boolean;
 }
 
 /** The platform's keychain. Keys must match `[\w.-]+`. */

@@ -16,6 +16,7 @@ interface ServerStoreState {
   getServer(serverId: string): Server;
   addServers(servers: Server[]): void;
   updateServer(serverId: string, changes: Partial<Server>): void;
+  updateServers(serverIds: string[], changes: Partial<Server>): void;
   removeServer(serverId: string): void;
 }
 
@@ -46,9 +47,12 @@ export function createServerStore(storage: DocumentStorage) {
         saveServers(sortServersByName([...get().servers, ...servers]));
       },
 
-      updateServer(serverId, changes) {
+      updateServer: (serverId, changes) => get().updateServers([serverId], changes),
+
+      updateServers(serverIds, changes) {
+        const changedIds = new Set(serverIds);
         const servers = get().servers.map((server) =>
-          server.id === serverId ? { ...server, ...changes } : server
+          changedIds.has(server.id) ? { ...server, ...changes } : server
         );
         saveServers(changes.name === undefined ? servers : sortServersByName(servers));
       },

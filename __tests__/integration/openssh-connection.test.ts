@@ -3,15 +3,16 @@ import { runScript } from "~/lib/ssh/run-script";
 import { quoteShellArgument } from "~/lib/ssh/shell-quote";
 import { startOpenSshServer } from "~/test/servers/openssh-server";
 import { generateKeyPair } from "~/test/servers/ssh-keygen";
-import { createServicesForLogin, createTestServices, pollServer } from "~/test/test-services";
+import {
+  createServicesForLogin,
+  createTestServices,
+  pollServer,
+  waitForPrompt,
+} from "~/test/test-services";
 import { waitUntil } from "~/test/wait-until";
 
 const IGNORING_LISTENER = { onData() {}, onClose() {} };
 const UNTRUSTED = { hostKeyType: null, hostKeyFingerprint: null };
-
-function waitForPrompt(services) {
-  return waitUntil(() => services.promptStore.getState().prompts[0]);
-}
 
 describe("host keys", () => {
   it.each(["ed25519", "ecdsa", "rsa"])(

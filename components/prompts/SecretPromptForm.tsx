@@ -6,12 +6,10 @@ import { Text } from "~/components/ui/Text";
 import { TextField } from "~/components/ui/TextField";
 import { SheetActions } from "~/components/ui/overlays/SheetActions";
 import { SheetTitle } from "~/components/ui/overlays/SheetTitle";
-import { useAppStatus } from "~/hooks/useAppStatus";
 import type { SecretPrompt } from "~/stores/prompt-store";
 
 export function SecretPromptForm({ prompt }: { prompt: SecretPrompt }) {
   const { t } = useTranslation();
-  const { isLocked } = useAppStatus();
   const { kind, challenge } = prompt;
   const labels = challenge?.prompts ?? [t(`prompts.${kind}.label`)];
   const [answers, setAnswers] = useState(labels.map(() => ""));
@@ -40,7 +38,7 @@ export function SecretPromptForm({ prompt }: { prompt: SecretPrompt }) {
           key={index}
           kind="secret"
           label={label.trim() || t(`prompts.${kind}.label`)}
-          autoFocus={index === 0 && !isLocked}
+          autoFocus={index === 0}
           autoComplete={challenge ? "one-time-code" : "off"}
           returnKeyType="go"
           value={answers[index]}

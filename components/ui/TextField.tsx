@@ -7,6 +7,7 @@ import { FieldError } from "./FieldError";
 import { IconButton } from "./IconButton";
 import { MAX_FONT_SCALE, Text } from "./Text";
 import { mergeClassNames } from "./merge-class-names";
+import { useIsInert } from "~/hooks/useIsInert";
 import { COLORS, getTintColor } from "~/lib/theme";
 
 const VERBATIM_PROPS = {
@@ -16,6 +17,8 @@ const VERBATIM_PROPS = {
   smartInsertDelete: false,
   spellCheck: false,
 } as const;
+
+const INERT_PROPS = { autoFocus: false, editable: false };
 
 const KINDS = {
   /** Prose, such as a title. */
@@ -66,6 +69,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { t } = useTranslation();
+  const isInert = useIsInert();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
@@ -90,6 +94,7 @@ export function TextField({
           textAlignVertical={inputProps.multiline ? "top" : "center"}
           {...KINDS[kind].inputProps}
           {...inputProps}
+          {...(isInert && INERT_PROPS)}
           className={mergeClassNames(
             "min-h-[46px] min-w-0 flex-1 px-3.5 py-3 text-[15px] text-foreground outline-none",
             KINDS[kind].className,

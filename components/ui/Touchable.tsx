@@ -1,6 +1,7 @@
 import { selectionAsync } from "expo-haptics";
 import { type GestureResponderEvent, Pressable, type PressableProps } from "react-native";
 import { mergeClassNames } from "./merge-class-names";
+import { useIsInert } from "~/hooks/useIsInert";
 
 type PressHandler = PressableProps["onPress"];
 
@@ -14,13 +15,16 @@ function addHapticFeedback(handler: PressHandler): PressHandler {
 }
 
 /** The base of every control: a button role, a pressed state and haptic feedback. */
-export function Touchable({ className, onPress, onLongPress, ...props }: PressableProps) {
+export function Touchable({ className, onPress, onLongPress, disabled, ...props }: PressableProps) {
+  const isInert = useIsInert();
+
   return (
     <Pressable
       role="button"
       className={mergeClassNames("active:opacity-60", className)}
       onPress={addHapticFeedback(onPress)}
       onLongPress={addHapticFeedback(onLongPress)}
+      disabled={disabled || isInert}
       {...props}
     />
   );

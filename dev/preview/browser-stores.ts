@@ -1,14 +1,14 @@
 import type { KeyValueStore, SecureStore } from "~/lib/adapters";
 
 export function createLocalStorageStore(prefix: string): KeyValueStore {
+  const listOwnKeys = () => Object.keys(localStorage).filter((key) => key.startsWith(prefix));
+
   return {
     getItem: (key) => localStorage.getItem(prefix + key),
     setItem: (key, value) => localStorage.setItem(prefix + key, value),
     deleteItem: (key) => localStorage.removeItem(prefix + key),
-    deleteAllItems() {
-      const ownKeys = Object.keys(localStorage).filter((key) => key.startsWith(prefix));
-      ownKeys.forEach((key) => localStorage.removeItem(key));
-    },
+    deleteAllItems: () => listOwnKeys().forEach((key) => localStorage.removeItem(key)),
+    isEmpty: () => listOwnKeys().length === 0,
   };
 }
 

@@ -9,5 +9,6 @@ export function createKeyValueStore(): KeyValueStore {
     setItem: (key, value) => mmkv.set(key, value),
     deleteItem: (key) => void mmkv.remove(key),
     deleteAllItems: () => mmkv.clearAll(),
+    isEmpty: () => mmkv.length === 0,
   };
 }

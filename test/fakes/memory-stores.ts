@@ -10,6 +10,7 @@ export function createMemoryKeyValueStore(): InspectableStore<KeyValueStore> {
     setItem: (key, value) => void items.set(key, value),
     deleteItem: (key) => void items.delete(key),
     deleteAllItems: () => items.clear(),
+    isEmpty: () => items.size === 0,
   };
 }
 

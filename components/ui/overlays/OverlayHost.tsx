@@ -7,11 +7,13 @@ import { Toast, type ToastMessage } from "./Toast";
 import { createOverlays } from "./create-overlays";
 import { createSheetStore } from "./sheet-store";
 import { useErrorText } from "~/hooks/useErrorText";
+import { useIsInert } from "~/hooks/useIsInert";
 import { OverlaysContext } from "~/hooks/useOverlays";
 
 /** Renders every sheet and toast as a plain view: a native modal would draw above the lock screen. */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const getErrorText = useErrorText();
+  const isInert = useIsInert();
   const [sheetStore] = useState(createSheetStore);
   const { sheets, showSheet } = useStore(sheetStore);
   const [toast, setToast] = useState<ToastMessage | null>(null);
@@ -47,7 +49,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
             {sheet.content}
           </Sheet>
         ))}
-        {toast && <Toast toast={toast} onClose={closeToast} />}
+        {toast && !isInert && <Toast toast={toast} onClose={closeToast} />}
       </View>
     </OverlaysContext>
   );

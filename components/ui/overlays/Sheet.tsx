@@ -9,6 +9,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import { AnimatedView, SPRING_CONFIG } from "~/components/ui/AnimatedView";
 import { mergeClassNames } from "~/components/ui/merge-class-names";
 import { useBackButton } from "~/hooks/useBackButton";
+import { useIsInert } from "~/hooks/useIsInert";
 import { useIsWideLayout } from "~/hooks/useIsWideLayout";
 
 export const SHEET_EXIT_DURATION_MS = 180;
@@ -30,6 +31,7 @@ interface SheetProps {
 export function Sheet({ isTopmost, isClosing, onDismiss, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isInert = useIsInert();
   const isDialog = useIsWideLayout();
   const windowHeight = useWindowDimensions().height;
   const entryDistance = isDialog ? DIALOG_ENTRY_DISTANCE : windowHeight;
@@ -71,6 +73,7 @@ export function Sheet({ isTopmost, isClosing, onDismiss, children }: SheetProps)
             role="button"
             aria-label={t("common.close")}
             className="flex-1"
+            disabled={isInert}
             onPress={onDismiss}
           />
         </AnimatedView>
