@@ -11,7 +11,7 @@ interface ChipProps {
   onPress(): void;
   icon?: LucideIcon;
   /** "radio" for one choice among the chips, "checkbox" for an independent toggle. */
-  role?: "radio" | "checkbox";
+  role?: "radio" | "checkbox" | "button";
 }
 
 export function Chip({ label, isSelected, onPress, icon, role = "radio" }: ChipProps) {
@@ -20,7 +20,7 @@ export function Chip({ label, isSelected, onPress, icon, role = "radio" }: ChipP
   return (
     <Touchable
       role={role}
-      aria-checked={isSelected}
+      aria-checked={role === "button" ? undefined : isSelected}
       onPress={() => onPress()}
       className="min-h-11 max-w-full justify-center"
     >

@@ -8,6 +8,7 @@ import type {
   SshClient,
   SshConnection,
 } from "~/lib/ssh/ssh-client";
+import { encodeUtf8 } from "~/lib/text/utf8";
 import { buildPollOutput } from "~/test/fixtures/poll-output";
 
 export const FAKE_HOST_KEY: HostKey = {
@@ -109,9 +110,11 @@ export class FakeSshClient implements SshClient {
 
     const connection: SshConnection = {
       id: this.connectAttempts.length,
-      exec: async (_command, listener) => {
+      exec: async (command, listener) => {
         const channel = openChannel(listener, this.execChannels);
         channel.onInput = (script) => this.answerScript(channel, script);
+        // An inline script arrives in the request, not on stdin.
+        if (command.includes(START_MARKER)) void channel.write(encodeUtf8(command));
         return channel;
       },
       openShell: async (shellOptions, listener) =>
