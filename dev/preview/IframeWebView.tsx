@@ -25,6 +25,17 @@ export function IframeWebView({ ref, html, accessibilityLabel, onMessage }: WebV
     return () => window.removeEventListener("message", handleMessage);
   }, [onMessage]);
 
+  // On a phone, a press on a button leaves the focus in the WebView.
+  useEffect(() => {
+    function retainFocus(event: MouseEvent): void {
+      const isTextField =
+        event.target instanceof Element && event.target.matches("input, textarea");
+      if (document.activeElement === iframeRef.current && !isTextField) event.preventDefault();
+    }
+    window.addEventListener("mousedown", retainFocus, true);
+    return () => window.removeEventListener("mousedown", retainFocus, true);
+  }, []);
+
   return (
     <iframe
       ref={iframeRef}

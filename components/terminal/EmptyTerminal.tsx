@@ -1,0 +1,36 @@
+import SquareTerminal from "lucide-react-native/icons/square-terminal";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AddServerButton } from "~/components/servers/AddServerButton";
+import { ServerPicker } from "~/components/servers/ServerPicker";
+import { EmptyState } from "~/components/ui/EmptyState";
+import { Headline } from "~/components/ui/Headline";
+import { ScrollContent } from "~/components/ui/ScrollContent";
+import { TitleBar } from "~/components/ui/TitleBar";
+import { useServers } from "~/hooks/useServers";
+import { useServices } from "~/hooks/useServices";
+
+export function EmptyTerminal() {
+  const { t } = useTranslation();
+  const servers = useServers();
+  const { openSession } = useServices().terminalStore.getState();
+  const headline = { icon: SquareTerminal, title: t("terminal.empty.title") };
+
+  return (
+    <>
+      <TitleBar title={t("tabs.terminal")} />
+      {servers.length > 0 ? (
+        <ScrollContent>
+          <View className="px-6 py-6">
+            <Headline {...headline} message={t("terminal.empty.pickServer")} />
+          </View>
+          <ServerPicker servers={servers} onSelect={({ id }) => openSession({ serverId: id })} />
+        </ScrollContent>
+      ) : (
+        <EmptyState {...headline} message={t("terminal.empty.addServer")}>
+          <AddServerButton />
+        </EmptyState>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import KeyboardOff from "lucide-react-native/icons/keyboard-off";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useStore } from "zustand";
+import { SelectionBar } from "./SelectionBar";
+import { TerminalMenuButton } from "./TerminalMenuButton";
+import { TerminalSearchBar } from "./TerminalSearchBar";
+import type { SessionViewProps } from "./session-view-props";
+import { IconButton } from "~/components/ui/IconButton";
+
+/** In a shorter window, such as a phone in landscape, the keyboard leaves no room for the header. */
+const MIN_WINDOW_HEIGHT_WITH_KEYBOARD = 480;
+
+export interface TerminalHeaderProps extends SessionViewProps {
+  title: ReactNode;
+  /** The last button. */
+  action: ReactNode;
+}
+
+export function TerminalHeader({ session, view, title, action }: TerminalHeaderProps) {
+  const { t } = useTranslation();
+  const [searchedSessionId, setSearchedSessionId] = useState<string | null>(null);
+  const hasSelection = useStore(view.pageStore, (state) => state.hasSelection);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isShortWindow = useWindowDimensions().height < MIN_WINDOW_HEIGHT_WITH_KEYBOARD;
+  const isSearching = searchedSessionId === session.id;
+
+  const hideKeyboardButton = (
+    <IconButton icon={KeyboardOff} label={t("terminal.hideKeyboard")} onPress={view.hideKeyboard} />
+  );
+
+  function renderContent() {
+    if (isSearching)
+      return <TerminalSearchBar view={view} onClose={() => setSearchedSessionId(null)} />;
+    if (hasSelection) return <SelectionBar view={view} />;
+    return (
+      <>
+        <View className="flex-1 overflow-hidden">{title}</View>
+        {isKeyboardVisible && hideKeyboardButton}
+        <TerminalMenuButton
+          session={session}
+          view={view}
+          onSearch={() => setSearchedSessionId(session.id)}
+        />
+        {action}
+      </>
+    );
+  }
+
+  if (isKeyboardVisible && isShortWindow && !isSearching && !hasSelection) {
+    return <View className="absolute right-2.5 top-1 z-10">{hideKeyboardButton}</View>;
+  }
+  return (
+    <View className="min-h-[60px] flex-row items-center gap-1 border-b border-border pr-2.5">
+      {renderContent()}
+    </View>
+  );
+}
