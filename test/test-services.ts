@@ -1,4 +1,5 @@
 import { registerCleanup } from "./cleanup";
+import { createDiskLocalFiles } from "./disk-local-files";
 import { createTestAdapters } from "./fakes/create-test-adapters";
 import { FAKE_HOST_KEY } from "./fakes/fake-ssh-client";
 import { openLoopbackSocket } from "./servers/sockets";
@@ -40,9 +41,13 @@ export function createTestServices(adapters: Adapters = createTestAdapters()): S
   return services;
 }
 
-/** Returns fake device adapters with the real SSH client, which connects to loopback only. */
+/** Returns fake device adapters with real local files, and the real SSH client on loopback. */
 export function createLoopbackAdapters() {
-  return { ...createTestAdapters(), sshClient: createSsh2Client(openLoopbackSocket) };
+  return {
+    ...createTestAdapters(),
+    sshClient: createSsh2Client(openLoopbackSocket),
+    localFiles: createDiskLocalFiles(),
+  };
 }
 
 /** Saves a running test server, with its password and its host key trusted. */

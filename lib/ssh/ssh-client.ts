@@ -1,3 +1,5 @@
+import type { SftpSession } from "./sftp-session";
+
 /**
  * The app's view of an SSH library. Every call is asynchronous, every object is plain, and data is
  * `Uint8Array`, so that an implementation can run in another process. Failures are `AppError`s.
@@ -83,5 +85,7 @@ export interface SshConnection {
   id: number;
   exec(command: string, listener: ChannelListener): Promise<SshChannel>;
   openShell(options: ShellOptions, listener: ChannelListener): Promise<SshChannel>;
+  /** `onClose` is called once, when the session ends for any reason. */
+  openSftp(onClose: () => void): Promise<SftpSession>;
   close(): Promise<void>;
 }

@@ -1,7 +1,9 @@
-import type { Client, ClientChannel } from "ssh2";
+import type { Client, ClientChannel, SFTPWrapper } from "ssh2";
+import type { SftpSession } from "./sftp-session";
 import type { ChannelListener, SshChannel, SshConnection } from "./ssh-client";
 import { wrapSsh2Channel } from "./ssh2-channel";
-import { classifyChannelError } from "./ssh2-errors";
+import { classifyChannelError, classifySftpStartError } from "./ssh2-errors";
+import { wrapSsh2Sftp } from "./ssh2-sftp";
 import { AppError, getErrorMessage } from "~/lib/errors/app-error";
 
 const TERMINAL_TYPE = "xterm-256color";
@@ -23,13 +25,14 @@ export function wrapSsh2Connection(
   /** `wrapStream` runs inside ssh2's callback, because the same packet can hold later events. */
   function openChannel<Stream, Channel>(
     sendRequest: ChannelRequest<Stream>,
-    wrapStream: (stream: Stream) => Channel
+    wrapStream: (stream: Stream) => Channel,
+    classifyError = classifyChannelError
   ): Promise<Channel> {
     return new Promise((resolve, reject) => {
       try {
         sendRequest((error, stream) => {
           if (!error) resolve(wrapStream(stream));
-          else if (isConnected) reject(classifyChannelError(error));
+          else if (isConnected) reject(classifyError(error));
           else reject(new AppError("disconnected", error.message));
         });
       } catch (error) {
@@ -59,6 +62,12 @@ export function wrapSsh2Connection(
         listener
       );
     },
+    openSftp: (onClose) =>
+      openChannel<SFTPWrapper, SftpSession>(
+        (callback) => client.sftp(callback),
+        (sftp) => wrapSsh2Sftp(sftp, onClose),
+        classifySftpStartError
+      ),
     async close() {
       if (isConnected) client.end();
       // A stalled peer never acknowledges the disconnect message.

@@ -29,3 +29,24 @@ export function classifyChannelError(error: Error): AppError {
   const isRefused = "reason" in error && typeof error.reason === "number";
   return new AppError(isRefused ? "channelRefused" : "requestDenied", error.message);
 }
+
+/** Text from an rc file precedes the server's first SFTP packet, which ssh2 then cannot parse. */
+export function classifySftpStartError(error: Error): AppError {
+  const channelError = classifyChannelError(error);
+  if (channelError.code === "channelRefused") return channelError;
+
+  const isProtocolError = "level" in error && error.level === "sftp-protocol";
+  return new AppError(isProtocolError ? "sftpGreeting" : "sftpUnavailable", error.message);
+}
+
+const SFTP_STATUS_CODES = new Map<unknown, ErrorCode>([
+  [2, "pathNotFound"],
+  [3, "permissionDenied"],
+]);
+
+/** An error without a status code is not the server's answer: the session has ended. */
+export function classifySftpError(error: Error, path: string): AppError {
+  const message = `${path}: ${error.message}`;
+  if (!("code" in error)) return new AppError("disconnected", message);
+  return new AppError(SFTP_STATUS_CODES.get(error.code) ?? "sftpFailure", message);
+}

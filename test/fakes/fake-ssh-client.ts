@@ -1,4 +1,5 @@
 import { FakeChannel } from "./fake-channel";
+import { createFakeFileSystem } from "./fake-file-system";
 import { AppError, type ErrorCode } from "~/lib/errors/app-error";
 import { START_MARKER } from "~/lib/ssh/run-script";
 import type {
@@ -35,6 +36,8 @@ export class FakeSshClient implements SshClient {
   readonly connectFailures = new Map<string, ErrorCode | "stalled">();
   /** When set, a login must answer one challenge with this code. */
   oneTimeCode: string | null = null;
+  /** The files that every SFTP session sees. */
+  readonly fileSystem = createFakeFileSystem();
   readonly connectAttempts: ConnectOptions[] = [];
   readonly execChannels: FakeChannel[] = [];
   readonly shellChannels: FakeChannel[] = [];
@@ -119,6 +122,10 @@ export class FakeSshClient implements SshClient {
       },
       openShell: async (shellOptions, listener) =>
         Object.assign(openChannel(listener, this.shellChannels), { shellOptions }),
+      openSftp: async (onClose) => {
+        const channel = openChannel({ onData() {}, onClose }, []);
+        return { ...this.fileSystem.operations, close: () => channel.close() };
+      },
       close: async () => {
         if (!this.openConnections.delete(connection)) return;
         options.onClose();
