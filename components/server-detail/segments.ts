@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 import { OverviewSegment } from "~/components/overview/OverviewSegment";
+import { TerminalSegment } from "~/components/terminal/TerminalSegment";
 import type { Server } from "~/lib/servers/server";
 import type { ServerSegment } from "~/stores/server-selection-store";
 
@@ -9,4 +10,7 @@ interface SegmentDefinition {
   Content: ComponentType<{ server: Server }>;
 }
 
-export const SEGMENTS: SegmentDefinition[] = [{ name: "overview", Content: OverviewSegment }];
+export const SEGMENTS: SegmentDefinition[] = [
+  { name: "overview", Content: OverviewSegment },
+  { name: "terminal", Content: TerminalSegment },
+];
