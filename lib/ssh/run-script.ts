@@ -1,4 +1,5 @@
 import type { ConnectionPool, ConnectionTarget } from "./connection-pool";
+import { buildInlineCommand } from "./shell-quote";
 import {
   type ChannelListener,
   type ChannelResult,
@@ -12,7 +13,7 @@ import { createUtf8Decoder, encodeUtf8 } from "~/lib/text/utf8";
 /** Output before this line comes from the login shell's rc files. */
 export const START_MARKER = "--hostglass-start--";
 
-const DEFAULT_MAX_OUTPUT_BYTES = 8 * 1024 * 1024;
+export const DEFAULT_MAX_OUTPUT_BYTES = 8 * 1024 * 1024;
 
 export interface ScriptOptions {
   /** Counted from the start of the script. Null waits without limit. Default: `SSH_TIMEOUT_MS`. */
@@ -21,6 +22,8 @@ export interface ScriptOptions {
   maxOutputBytes?: number;
   /** Closes the channel and fails with `cancelled`. */
   signal?: AbortSignal;
+  /** Sends the script in the exec request, which saves a round trip. See `buildInlineCommand`. */
+  isInline?: boolean;
   /** Receives all of stdout so far, after each chunk. */
   onProgress?(stdout: string): void;
 }
@@ -34,6 +37,10 @@ export interface ScriptResult {
 /** The braces make `sh` read the whole script before a command can consume stdin. */
 function wrapScript(script: string): string {
   return `{\nexport LC_ALL=C\necho ${START_MARKER}\n${script}\n} </dev/null\n`;
+}
+
+function wrapInlineScript(script: string): string {
+  return buildInlineCommand(`exec </dev/null; export LC_ALL=C; echo ${START_MARKER}; ${script}`);
 }
 
 function extractScriptOutput(stdout: string): string | null {
@@ -100,14 +107,16 @@ export function runScriptOnConnection(
         const message = `the script did not finish within ${timeoutMs} ms`;
         timer = setTimeout(() => failScript(new AppError("timeout", message)), timeoutMs);
       }
+      if (options.isInline) return;
       void channel.write(encodeUtf8(wrapScript(script)));
       void channel.end();
     }
 
     if (signal?.aborted) return cancelScript();
+    const command = options.isInline ? wrapInlineScript(script) : "sh";
     signal?.addEventListener("abort", cancelScript);
     connection
-      .exec("sh", { onData: handleData, onClose: handleClose })
+      .exec(command, { onData: handleData, onClose: handleClose })
       .then(sendScript, failScript);
   });
 }
