@@ -1,4 +1,4 @@
-import { AppError, type ErrorCode } from "~/lib/errors/app-error";
+import { AppError, type ErrorCode, hasErrorCode } from "~/lib/errors/app-error";
 
 const ERROR_PATTERNS: [RegExp, ErrorCode][] = [
   [/sudo: (command )?not found/, "sudoMissing"],
@@ -10,4 +10,8 @@ const ERROR_PATTERNS: [RegExp, ErrorCode][] = [
 export function parseSudoError(stderr: string): AppError {
   const [, code = "sudoDenied"] = ERROR_PATTERNS.find(([pattern]) => pattern.test(stderr)) ?? [];
   return new AppError(code, stderr);
+}
+
+export function isSudoError(error: unknown): boolean {
+  return hasErrorCode(error, "sudoMissing", "sudoPasswordRequired", "sudoRejected", "sudoDenied");
 }
