@@ -16,12 +16,14 @@ interface LogLineTextProps {
   query?: string;
   /** The line holds the current search match. */
   isSelected?: boolean;
+  numberOfLines?: number;
 }
 
 export const LogLineText = memo(function LogLineText({
   line,
   query = "",
   isSelected = false,
+  numberOfLines,
 }: LogLineTextProps) {
   const { t } = useTranslation();
   const matchStyle = isSelected ? SELECTED_MATCH_STYLE : MATCH_STYLE;
@@ -29,7 +31,13 @@ export const LogLineText = memo(function LogLineText({
   const spans = line.text ? parseAnsi(line.ansiText) : [{ text: " " }];
 
   return (
-    <Text variant="monoCaption" color="foreground" selectable className="px-4 py-0.5">
+    <Text
+      variant="monoCaption"
+      color="foreground"
+      selectable={!numberOfLines}
+      numberOfLines={numberOfLines}
+      className="px-4 py-0.5"
+    >
       {line.timestamp ? <Text variant="monoCaption">{formatLogTime(line.timestamp)} </Text> : null}
       <StyledSpans spans={highlightMatches(spans, query, matchStyle)} />
       {line.omittedLength > 0 && (

@@ -46,6 +46,7 @@ export function LogOptionsBar({
           onPress={() => onChangeOptions({ isFollowing: !options.isFollowing })}
         />
         <Chip
+          role="button"
           icon={ListEnd}
           label={formatLineCount(options.lineCount)}
           isSelected={false}

@@ -1,0 +1,69 @@
+import CircleMinus from "lucide-react-native/icons/circle-minus";
+import type { ReactNode } from "react";
+import { type FieldPathByValue, useFormState } from "react-hook-form";
+import { View } from "react-native";
+import type { ContainerFormPartProps } from "./container-form-props";
+import { FieldError } from "~/components/ui/FieldError";
+import { FormTextField } from "~/components/ui/FormTextField";
+import { IconButton } from "~/components/ui/IconButton";
+import type { ContainerDraftInput } from "~/lib/docker/container-draft";
+
+interface MappingField {
+  name: FieldPathByValue<ContainerDraftInput, string>;
+  label: string;
+  placeholder?: string;
+}
+
+interface MappingRowProps extends ContainerFormPartProps {
+  first: MappingField;
+  second: MappingField;
+  /** Numeric fields share one line. Text fields do so only where both fit. */
+  isNumeric?: boolean;
+  removeLabel: string;
+  onRemove(): void;
+  children?: ReactNode;
+}
+
+/** Two fields that belong together, and the button that removes them. */
+export function MappingRow({
+  form,
+  first,
+  second,
+  isNumeric,
+  removeLabel,
+  onRemove,
+  children,
+}: MappingRowProps) {
+  const { control, getFieldState, setFocus } = form;
+  const formState = useFormState({ control, name: [first.name, second.name] });
+  const errorMessages = new Set(
+    [first, second].flatMap(({ name }) => getFieldState(name, formState).error?.message ?? [])
+  );
+  const fieldProps = {
+    control,
+    kind: "code",
+    className: isNumeric ? "flex-1" : "min-w-[180px] flex-1",
+    keyboardType: isNumeric ? "number-pad" : "ascii-capable",
+    isErrorTextHidden: true,
+  } as const;
+
+  return (
+    <View>
+      <View className="gap-1.5 py-3.5 pl-4 pr-1">
+        <View className="flex-row gap-1">
+          <View className="flex-1 flex-row flex-wrap items-end gap-3">
+            <FormTextField {...fieldProps} {...first} onNext={() => setFocus(second.name)} />
+            <FormTextField {...fieldProps} {...second} returnKeyType="done" />
+          </View>
+          <View className="pt-[26px]">
+            <IconButton variant="plain" icon={CircleMinus} label={removeLabel} onPress={onRemove} />
+          </View>
+        </View>
+        {[...errorMessages].map((message) => (
+          <FieldError key={message} message={message} />
+        ))}
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { DockerUnavailable } from "./DockerUnavailable";
+import { RefreshListButton } from "./RefreshListButton";
+import { SudoToggleButton } from "./SudoToggleButton";
+import { EmptyState } from "~/components/ui/EmptyState";
+import { ErrorState } from "~/components/ui/ErrorState";
+import { useAppStatus } from "~/hooks/useAppStatus";
+import { useDockerState } from "~/hooks/useDockerHost";
+import { isSudoError } from "~/lib/commands/sudo-errors";
+import { getUnavailableCode } from "~/lib/docker/docker-errors";
+import type { Server } from "~/lib/servers/server";
+
+/** Says why the containers cannot be shown. It renders `children` when nothing has failed. */
+export function DockerFallback({ server, children }: { server: Server; children: ReactNode }) {
+  const { t } = useTranslation();
+  const { hasNetwork } = useAppStatus();
+  const error = useDockerState(server.id, (state) => state.error);
+
+  if (!hasNetwork) {
+    const message = t("errors.networkUnreachable.message");
+    return (
+      <EmptyState
+        icon={WifiOff}
+        color="warning"
+        title={t("dashboard.noNetwork.title")}
+        message={message}
+      />
+    );
+  }
+  if (!error) return children;
+
+  const unavailableCode = getUnavailableCode(error);
+  if (unavailableCode)
+    return <DockerUnavailable server={server} code={unavailableCode} details={error.message} />;
+
+  const remedies = (
+    <>
+      <RefreshListButton server={server} error={error} />
+      {isSudoError(error) && <SudoToggleButton server={server} variant="link" />}
+    </>
+  );
+  if (error.code !== "sudoPasswordRequired")
+    return <ErrorState error={error}>{remedies}</ErrorState>;
+
+  return (
+    <EmptyState
+      icon={LockKeyhole}
+      title={t("errors.sudoPasswordRequired.title")}
+      message={t("errors.sudoPasswordRequired.message")}
+    >
+      {remedies}
+    </EmptyState>
+  );
+}
