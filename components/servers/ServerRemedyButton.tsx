@@ -5,6 +5,7 @@ import { Button } from "~/components/ui/Button";
 import { useAsyncAction } from "~/hooks/useAsyncAction";
 import { useServerState } from "~/hooks/useServerState";
 import { useServices } from "~/hooks/useServices";
+import { hasErrorCode } from "~/lib/errors/app-error";
 import type { Server } from "~/lib/servers/server";
 
 const REMEDY_KEYS = {
@@ -44,7 +45,7 @@ export function ServerRemedyButton({
   });
 
   const lacksKey = server.authType === "key" && server.keyId === null;
-  const needsEdit = state === "authFailed" || lacksKey;
+  const needsEdit = state === "authFailed" || lacksKey || hasErrorCode(error, "privateKeyMissing");
   const failedServerId = error?.options.jumpHost?.id ?? server.id;
 
   return (

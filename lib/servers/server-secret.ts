@@ -10,7 +10,7 @@ export type ServerSecret = z.infer<typeof serverSecretSchema>;
 
 export const EMPTY_SERVER_SECRET: ServerSecret = { password: null, passphrase: null };
 
-function getSecretKey(serverId: string): string {
+export function getServerSecretKey(serverId: string): string {
   return `server.${serverId}`;
 }
 
@@ -18,7 +18,7 @@ export async function loadServerSecret(
   secretStorage: SecretStorage,
   serverId: string
 ): Promise<ServerSecret> {
-  const secret = await secretStorage.loadSecret(getSecretKey(serverId), serverSecretSchema);
+  const secret = await secretStorage.loadSecret(getServerSecretKey(serverId), serverSecretSchema);
   return secret ?? EMPTY_SERVER_SECRET;
 }
 
@@ -28,7 +28,7 @@ export function saveServerSecret(
   serverId: string,
   secret: ServerSecret
 ): Promise<void> {
-  const key = getSecretKey(serverId);
+  const key = getServerSecretKey(serverId);
   const isEmpty = secret.password === null && secret.passphrase === null;
   return isEmpty ? secretStorage.deleteSecret(key) : secretStorage.saveSecret(key, secret);
 }

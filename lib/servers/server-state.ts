@@ -26,6 +26,7 @@ const BLOCKED_STATES: Partial<Record<ErrorCode, BlockedState>> = {
   hostKeyMismatch: "hostKeyMismatch",
   hostKeyUntrusted: "hostKeyUntrusted",
   credentialsMissing: "credentialsMissing",
+  privateKeyMissing: "credentialsMissing",
   signInRequired: "signInRequired",
   codeRejected: "signInRequired",
 };
