@@ -1,6 +1,7 @@
 import Search from "lucide-react-native/icons/search";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { DashboardNotices } from "./DashboardNotices";
 import { DashboardSummary } from "./DashboardSummary";
 import { ServerCardList } from "./ServerCardList";
@@ -38,10 +39,7 @@ export function ServerListPane({ selectedServerId }: { selectedServerId: string 
 
   return (
     <>
-      <TitleBar
-        title={t("tabs.dashboard")}
-        subtitle={<DashboardSummary onCheckAll={refresh.run} />}
-      >
+      <TitleBar title={t("tabs.dashboard")}>
         <IconButton
           icon={Search}
           label={t("common.search")}
@@ -49,6 +47,9 @@ export function ServerListPane({ selectedServerId }: { selectedServerId: string 
         />
         <AddServerButton isIconOnly />
       </TitleBar>
+      <View className="-mt-3 px-4 pb-2">
+        <DashboardSummary onCheckAll={refresh.run} />
+      </View>
       {query !== null && (
         <SearchField
           className="px-4 pb-1"

@@ -8,12 +8,16 @@ import { Touchable } from "~/components/ui/Touchable";
 import { mergeClassNames } from "~/components/ui/merge-class-names";
 import { useIsWideLayout } from "~/hooks/useIsWideLayout";
 
+const RAIL_TOP_MARGIN = 8;
+
 /** The bottom tab bar, or the side rail on a wide window. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const isRail = useIsWideLayout();
   const tabs = TABS.filter(({ routeName }) => state.routeNames.includes(routeName));
-  const edgePadding = isRail ? { paddingTop: insets.top } : { paddingRight: insets.right };
+  const edgePadding = isRail
+    ? { paddingTop: insets.top + RAIL_TOP_MARGIN }
+    : { paddingRight: insets.right };
 
   return (
     <View

@@ -2,6 +2,7 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 import { ServerSubtitle } from "./ServerSubtitle";
 import { SEGMENTS } from "./segments";
@@ -30,27 +31,33 @@ export function ServerDetail({ server, presentation }: ServerDetailProps) {
   const showServerMenu = useServerMenu(server);
   useServerPolling(useMemo(() => [server.id], [server.id]));
 
+  // With the keyboard open, the terminal needs the header's height for its rows.
+  const isHeaderHidden = useKeyboardState((state) => state.isVisible) && segment === "terminal";
   const isPane = presentation === "pane";
   const Header = isPane ? TitleBar : NavigationBar;
   const SegmentContent = SEGMENTS.find(({ name }) => name === segment)?.Content;
 
   return (
     <>
-      <Header title={server.name} subtitle={<ServerSubtitle server={server} />}>
-        <ServerStatusBadge server={server} />
-        <IconButton
-          variant={isPane ? "muted" : "plain"}
-          icon={Ellipsis}
-          label={t("common.moreActions")}
-          onPress={showServerMenu}
-        />
-      </Header>
-      <View className="px-4 pb-3">
-        <SegmentedControl
-          options={SEGMENTS.map(({ name }) => ({ value: name, label: t(`segments.${name}`) }))}
-          selectedValue={segment}
-          onChange={(name) => serverSelectionStore.setState({ serverId: server.id, segment: name })}
-        />
+      <View className={isHeaderHidden ? "hidden" : "flex"}>
+        <Header title={server.name} subtitle={<ServerSubtitle server={server} />}>
+          <ServerStatusBadge server={server} />
+          <IconButton
+            variant={isPane ? "muted" : "plain"}
+            icon={Ellipsis}
+            label={t("common.moreActions")}
+            onPress={showServerMenu}
+          />
+        </Header>
+        <View className="px-4 pb-3">
+          <SegmentedControl
+            options={SEGMENTS.map(({ name }) => ({ value: name, label: t(`segments.${name}`) }))}
+            selectedValue={segment}
+            onChange={(name) =>
+              serverSelectionStore.setState({ serverId: server.id, segment: name })
+            }
+          />
+        </View>
       </View>
       {SegmentContent && <SegmentContent server={server} />}
     </>

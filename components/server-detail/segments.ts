@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import { DockerSegment } from "~/components/docker/DockerSegment";
 import { OverviewSegment } from "~/components/overview/OverviewSegment";
 import { TerminalSegment } from "~/components/terminal/TerminalSegment";
 import type { Server } from "~/lib/servers/server";
@@ -12,5 +13,6 @@ interface SegmentDefinition {
 
 export const SEGMENTS: SegmentDefinition[] = [
   { name: "overview", Content: OverviewSegment },
+  { name: "docker", Content: DockerSegment },
   { name: "terminal", Content: TerminalSegment },
 ];

@@ -8,7 +8,12 @@ export default defineConfig({
   testDir: ".",
   testMatch: "*.scenes.ts",
   outputDir: "../../build/playwright",
-  use: { ...baseConfig.use, deviceScaleFactor: 2 },
+  use: {
+    ...baseConfig.use,
+    deviceScaleFactor: 2,
+    // Without this flag, Chromium renders a sandboxed iframe at a scale of 1.
+    launchOptions: { ...baseConfig.use?.launchOptions, args: ["--force-device-scale-factor=2"] },
+  },
   projects: [
     { name: "phone", use: { viewport: PHONE_VIEWPORT } },
     { name: "small-de", use: { viewport: { width: 320, height: 568 }, locale: "de-DE" } },
