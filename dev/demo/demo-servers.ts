@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto";
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { utils } from "ssh2";
+import { createDemoHome } from "./demo-home";
 import { DEMO_HOSTS } from "./host-profiles";
 import { createSessionHandler } from "./serve-session";
 import { parseHostKey } from "~/lib/ssh/ssh2-host-key";
@@ -36,12 +37,14 @@ export async function startDemoServers(firstPort: number): Promise<DemoLogin[]> 
     DEMO_HOSTS.map(async (host, index) => {
       const { name, username, tags, isDown } = host;
       const port = firstPort + index;
+      const homeDirectory = createDemoHome();
       if (!isDown)
         await startSshServer({
           port,
           password,
           hostPrivateKey,
-          handleSession: createSessionHandler(host),
+          authorizedKeysPath: join(homeDirectory, ".ssh/authorized_keys"),
+          handleSession: createSessionHandler(host, homeDirectory),
         });
       return { name, host: `${name}.localhost`, port, username, password, hostKey, tags };
     })

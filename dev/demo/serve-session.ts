@@ -2,9 +2,9 @@ import { Transform } from "node:stream";
 import type { PseudoTtyInfo, Session } from "ssh2";
 import type { DemoHost } from "./host-profiles";
 import { servePty } from "./serve-pty";
+import { serveSftp } from "./serve-sftp";
 import { createSimulatedHost } from "./simulated-host";
 import { runSessionCommand } from "~/test/servers/run-session-command";
-import { createTemporaryDirectory } from "~/test/temporary-directory";
 
 /** The app sends its script as the first chunk of stdin. Later chunks are data, and pass unchanged. */
 function createScriptFilter(rewriteScript: (script: string) => string): Transform {
@@ -20,9 +20,11 @@ function createScriptFilter(rewriteScript: (script: string) => string): Transfor
   });
 }
 
-/** Returns the session handler of one demo host. Commands run as the developer, in a temporary home. */
-export function createSessionHandler(host: DemoHost): (session: Session) => void {
-  const homeDirectory = createTemporaryDirectory();
+/** Returns the session handler of one demo host. Commands run as the developer. */
+export function createSessionHandler(
+  host: DemoHost,
+  homeDirectory: string
+): (session: Session) => void {
   const simulation = host.profile && createSimulatedHost(host, host.profile);
   const processOptions = {
     cwd: homeDirectory,
@@ -45,6 +47,8 @@ export function createSessionHandler(host: DemoHost): (session: Session) => void
       ptySize = { cols, rows };
       accept();
     });
+
+    session.on("sftp", (accept) => serveSftp(accept(), homeDirectory));
 
     session.on("shell", (accept, reject) => {
       if (ptySize) servePty(session, accept(), { ...processOptions, ...ptySize });

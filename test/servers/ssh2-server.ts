@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { type AuthContext, Server, type ServerConfig, type Session, utils } from "ssh2";
+import { isAuthorizedKey } from "./authorized-keys";
 import { runSessionCommand } from "./run-session-command";
 import { startTcpServer } from "./sockets";
 import { parseHostKey } from "~/lib/ssh/ssh2-host-key";
@@ -8,7 +9,8 @@ interface SshServerOptions extends Pick<ServerConfig, "algorithms"> {
   port?: number;
   hostPrivateKey?: string;
   password?: string;
-  /** Replaces password authentication. */
+  authorizedKeysPath?: string;
+  /** Replaces password and key authentication. */
   handleAuth?(context: AuthContext): void;
   /** Replaces the default session, which runs `exec` requests in a real `sh`. */
   handleSession?(session: Session): void;
@@ -31,12 +33,15 @@ export async function startSshServer(options: SshServerOptions = {}) {
   /** The method of each authentication request, except "none". */
   const authAttempts: string[] = [];
 
-  function checkPassword(context: AuthContext): void {
-    if (context.method === "password" && context.password === password) context.accept();
-    else context.reject(["password"]);
+  function checkCredentials(context: AuthContext): void {
+    const isValidPassword = context.method === "password" && context.password === password;
+    const isValidKey =
+      context.method === "publickey" && isAuthorizedKey(context, options.authorizedKeysPath ?? "");
+    if (isValidPassword || isValidKey) context.accept();
+    else context.reject(["password", "publickey"]);
   }
 
-  const { handleAuth = checkPassword, handleSession = serveExecRequests } = options;
+  const { handleAuth = checkCredentials, handleSession = serveExecRequests } = options;
   const sshServer = new Server(
     { hostKeys: [hostPrivateKey], algorithms: options.algorithms },
     (client) => {
