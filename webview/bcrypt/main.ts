@@ -1,0 +1,10 @@
+import { calculateBcryptKey } from "./calculate-bcrypt-key";
+import type { BcryptPageMessage } from "~/lib/keys/bcrypt-messages";
+import type { BcryptParameters } from "~/lib/keys/key-crypto";
+import { connectToApp } from "~/webview/app-messages";
+
+const sendToApp = connectToApp<BcryptParameters, BcryptPageMessage>((parameters) =>
+  sendToApp({ type: "result", key: calculateBcryptKey(parameters) })
+);
+
+sendToApp({ type: "ready" });
