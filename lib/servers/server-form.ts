@@ -11,6 +11,8 @@ const MAX_TAG_LENGTH = 40;
 const MAX_TAG_COUNT = 20;
 const MAX_STARTUP_COMMAND_LENGTH = 2000;
 
+export const TMUX_STARTUP_COMMAND = "tmux new-session -A -s hostglass";
+
 /** Underscores are not valid in DNS host names, but home routers and Docker assign them. */
 const HOSTNAME_LABEL_PATTERN = /^\w(?:[\w-]{0,61}\w)?$/;
 const IPV6_ZONE_PATTERN = /%[\w.-]+$/;
@@ -39,7 +41,13 @@ export const tagsField = z.array(tagField).max(MAX_TAG_COUNT, reportAs("tagCount
 
 const secretField = z.string().max(MAX_SECRET_LENGTH, reportAs("tooLong"));
 
-export const serverFormSchema = z.object({
+export const startupCommandField = z
+  .string()
+  .trim()
+  .max(MAX_STARTUP_COMMAND_LENGTH, reportAs("tooLong"));
+
+/** The rules of each field. An imported server may use a key without naming one. */
+export const serverFieldsSchema = z.object({
   name: z.string().trim().max(MAX_NAME_LENGTH, reportAs("tooLong")),
   host: z.string().trim().refine(isValidHost, reportAs("host")),
   port: portField,
@@ -55,8 +63,14 @@ export const serverFormSchema = z.object({
   tags: tagsField,
   pollSec: pollSecField,
   jumpServerId: z.string().nullable(),
-  startupCommand: z.string().trim().max(MAX_STARTUP_COMMAND_LENGTH, reportAs("tooLong")),
+  startupCommand: startupCommandField,
 });
+
+export const serverFormSchema = serverFieldsSchema.refine(
+  ({ authType, keyId }) => authType !== "key" || keyId !== null,
+  // `when` reports the missing key together with the errors of other fields.
+  { ...reportAs("key"), path: ["keyId"], when: () => true }
+);
 
 export type ServerFormInput = z.input<typeof serverFormSchema>;
 export type ServerFormOutput = z.output<typeof serverFormSchema>;

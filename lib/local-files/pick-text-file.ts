@@ -1,0 +1,32 @@
+import type { LocalFile, LocalFiles } from "./local-files";
+import { AppError, type ErrorCode } from "~/lib/errors/app-error";
+
+interface SizeLimit {
+  maxBytes: number;
+  /** The failure for a larger file. */
+  errorCode: ErrorCode;
+}
+
+async function readText(localFiles: LocalFiles, { uri, size }: LocalFile): Promise<string> {
+  const reader = await localFiles.openFile(uri);
+  try {
+    return new TextDecoder().decode(await reader.readBytes(0, size));
+  } finally {
+    await reader.close();
+  }
+}
+
+/** Reads one picked UTF-8 file and deletes the picker's copy. Resolves to null on cancel. */
+export async function pickTextFile(localFiles: LocalFiles, { maxBytes, errorCode }: SizeLimit) {
+  const [file] = await localFiles.pickFiles({ allowsMultiple: false });
+  if (!file) return null;
+
+  try {
+    if (file.size > maxBytes) {
+      throw new AppError(errorCode, `${file.name} has ${file.size} bytes, limit ${maxBytes}`);
+    }
+    return { name: file.name, text: await readText(localFiles, file) };
+  } finally {
+    await localFiles.deletePickedFile(file.uri);
+  }
+}
