@@ -2,15 +2,17 @@ import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 import { useOverlays } from "./useOverlays";
 import { useServices } from "./useServices";
+import { assertIsNoJumpHost } from "~/lib/servers/jump-hosts";
 import type { Server } from "~/lib/servers/server";
 
 /** Returns a function that deletes a server after a confirmation, and resolves to whether it did. */
 export function useServerDeletion() {
   const { t } = useTranslation();
-  const { serverActions } = useServices();
+  const { serverActions, serverStore } = useServices();
   const { confirmAction } = useOverlays();
 
   return async function confirmAndDeleteServer(server: Server): Promise<boolean> {
+    assertIsNoJumpHost(serverStore.getState().servers, server.id);
     const isConfirmed = await confirmAction({
       icon: Trash,
       title: t("servers.delete.title", { name: server.name }),

@@ -1,4 +1,6 @@
 import type { CoreServices } from "./create-connection-services";
+import { AppError } from "~/lib/errors/app-error";
+import { assertIsNoJumpHost, findJumpProblem } from "~/lib/servers/jump-hosts";
 import { hasSameLogin, type Server } from "~/lib/servers/server";
 import {
   EMPTY_SERVER_SECRET,
@@ -53,14 +55,19 @@ export function createServerActions(services: CoreServices) {
 
   return {
     /** Adds `server`, or replaces the saved server with the same id. */
-    saveServer(server: Server, secret: ServerSecret): Promise<void> {
-      const previousServer = serverStore.getState().serversById.get(server.id);
+    async saveServer(server: Server, secret: ServerSecret): Promise<void> {
+      const { serversById } = serverStore.getState();
+      const jumpProblem = findJumpProblem(server, serversById);
+      if (jumpProblem) throw new AppError(jumpProblem, `jumpServerId is ${server.jumpServerId}`);
+
+      const previousServer = serversById.get(server.id);
       return previousServer
         ? replaceServer(previousServer, server, secret)
         : addServer(server, secret);
     },
 
     async deleteServer(serverId: string): Promise<void> {
+      assertIsNoJumpHost(serverStore.getState().servers, serverId);
       await saveServerSecret(secretStorage, serverId, EMPTY_SERVER_SECRET);
       removeServer(serverId);
       resetConnection(serverId);
