@@ -1,4 +1,6 @@
 import type { ComponentType, Ref } from "react";
+import type { DeriveBcryptKey } from "~/lib/keys/key-crypto";
+import type { PrivateKeyParser } from "~/lib/keys/private-key-parser";
 import type { LocalFiles } from "~/lib/local-files/local-files";
 import type { SshClient } from "~/lib/ssh/ssh-client";
 
@@ -30,6 +32,28 @@ export interface AppStateMonitor {
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 
+export type BiometricKind = "faceId" | "touchId" | "generic";
+
+export interface BiometricPrompt {
+  promptMessage: string;
+  cancelLabel: string;
+  allowsDevicePasscode: boolean;
+}
+
+export interface Biometrics {
+  /** Resolves to null when no biometrics are enrolled, or the app may not use them. */
+  getEnrolledKind(): Promise<BiometricKind | null>;
+  hasDevicePasscode(): Promise<boolean>;
+  /** Shows the system's prompt, and resolves to whether it confirmed the device's owner. */
+  authenticate(prompt: BiometricPrompt): Promise<boolean>;
+}
+
+export interface PinCrypto {
+  generateSalt(): string;
+  /** Resolves to the digest in hexadecimal. */
+  calculateSha256(text: string): Promise<string>;
+}
+
 export interface WebViewHandle {
   postMessage(message: string): void;
   requestFocus(): void;
@@ -46,11 +70,16 @@ export interface WebViewProps {
 /** Everything that touches the device. An entry point builds it and passes it to `registerApp`. */
 export interface Adapters {
   sshClient: SshClient;
+  createKeyParser(deriveBcryptKey: DeriveBcryptKey): PrivateKeyParser;
   keyValueStore: KeyValueStore;
   secureStore: SecureStore;
   localFiles: LocalFiles;
   networkMonitor: NetworkMonitor;
   appStateMonitor: AppStateMonitor;
+  biometrics: Biometrics;
+  pinCrypto: PinCrypto;
+  /** While enabled, the app switcher shows none of the app's content. */
+  setScreenPrivacy(isEnabled: boolean): Promise<void>;
   /** Returns the device's BCP 47 language tags, most preferred first. */
   getLanguageTags(): string[];
   /** Fills its parent, and loads the page again when the OS ends the page's process. */

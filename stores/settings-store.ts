@@ -22,8 +22,10 @@ interface SettingsState {
 }
 
 export function createSettingsStore(storage: DocumentStorage, deviceLanguage: Language) {
+  const storedSettings = storage.loadDocument(DOCUMENT_KEY, settingsSchema);
   const defaultSettings: Settings = {
-    isSetupComplete: false,
+    // Unreadable settings are not a new install. The Dashboard reports them.
+    isSetupComplete: !storage.isWritable(DOCUMENT_KEY),
     language: deviceLanguage,
     defaultPollSec: 5,
     fontSize: 13,
@@ -31,7 +33,7 @@ export function createSettingsStore(storage: DocumentStorage, deviceLanguage: La
   };
 
   return createStore<SettingsState>((set, get) => ({
-    settings: storage.loadDocument(DOCUMENT_KEY, settingsSchema) ?? defaultSettings,
+    settings: storedSettings ?? defaultSettings,
 
     updateSettings(changes) {
       const settings = { ...get().settings, ...changes };

@@ -1,12 +1,15 @@
+import { useRouter } from "expo-router";
 import ServerIcon from "lucide-react-native/icons/server";
 import { useTranslation } from "react-i18next";
 import { DashboardNotices } from "./DashboardNotices";
 import { AddServerButton } from "~/components/servers/AddServerButton";
+import { Button } from "~/components/ui/Button";
 import { EmptyState } from "~/components/ui/EmptyState";
 import { TitleBar } from "~/components/ui/TitleBar";
 
 export function EmptyDashboard() {
   const { t } = useTranslation();
+  const router = useRouter();
 
   return (
     <>
@@ -20,6 +23,11 @@ export function EmptyDashboard() {
         message={t("dashboard.empty.message")}
       >
         <AddServerButton />
+        <Button
+          variant="link"
+          label={t("serverImport.start.title")}
+          onPress={() => router.navigate("/servers/import")}
+        />
       </EmptyState>
     </>
   );

@@ -4,31 +4,57 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import { useStore } from "zustand";
 import { RootStack } from "./RootStack";
 import { FONT_ASSETS } from "./font-assets";
+import { FirstRunScreen } from "~/components/first-run/FirstRunScreen";
+import { BcryptHost } from "~/components/keys/BcryptHost";
+import { LockHost } from "~/components/lock/LockHost";
+import { StartupFailureScreen } from "~/components/lock/StartupFailureScreen";
 import { PromptHost } from "~/components/prompts/PromptHost";
 import { OverlayHost } from "~/components/ui/overlays/OverlayHost";
 import { useServices } from "~/hooks/useServices";
 import { COLORS } from "~/lib/theme";
 
-export function RootLayout() {
-  const { instanceId } = useServices();
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const isReady = areFontsLoaded || fontError !== null;
+function AppContent() {
+  const { settingsStore } = useServices();
+  const isSetupComplete = useStore(settingsStore, ({ settings }) => settings.isSetupComplete);
 
+  return (
+    <>
+      <BcryptHost />
+      <LockHost>
+        <OverlayHost>
+          {isSetupComplete ? <RootStack /> : <FirstRunScreen />}
+          <PromptHost />
+        </OverlayHost>
+      </LockHost>
+    </>
+  );
+}
+
+/** The splash screen stays until the lock's state is known, so no content shows before the lock. */
+export function RootLayout() {
+  const { instanceId, startupStore } = useServices();
+  const { status, error, startApp } = useStore(startupStore);
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isReady = (areFontsLoaded || fontError !== null) && (status === "ready" || error !== null);
+
+  useEffect(() => void startApp(), [startApp]);
   useEffect(() => {
     if (isReady) void hideAsync();
   }, [isReady]);
 
-  if (!isReady) return null;
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: COLORS.background }}>
       <KeyboardProvider>
         <StatusBar style="light" />
-        <OverlayHost key={instanceId}>
-          <RootStack />
-          <PromptHost />
-        </OverlayHost>
+        {isReady && !error && <AppContent key={instanceId} />}
+        {isReady && error && (
+          <OverlayHost>
+            <StartupFailureScreen />
+          </OverlayHost>
+        )}
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

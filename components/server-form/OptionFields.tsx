@@ -1,15 +1,23 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { JumpHostRow } from "./JumpHostRow";
+import { StartupCommandRow } from "./StartupCommandRow";
 import { TagsRow } from "./TagsRow";
 import type { ServerFormPartProps } from "./server-form-props";
 import { PollIntervalRow } from "~/components/servers/PollIntervalRow";
 import { ListCard } from "~/components/ui/ListCard";
 import { Section } from "~/components/ui/Section";
 
-export function OptionFields({ form: { control } }: ServerFormPartProps) {
+interface OptionFieldsProps extends ServerFormPartProps {
+  savedServerId: string | undefined;
+}
+
+export function OptionFields({ form: { control }, savedServerId }: OptionFieldsProps) {
   const { t } = useTranslation();
   const tags = useController({ control, name: "tags" }).field;
   const pollSec = useController({ control, name: "pollSec" }).field;
+  const jumpServerId = useController({ control, name: "jumpServerId" }).field;
+  const startupCommand = useController({ control, name: "startupCommand" }).field;
 
   return (
     <Section title={t("serverForm.options")}>
@@ -19,6 +27,12 @@ export function OptionFields({ form: { control } }: ServerFormPartProps) {
           pollSec={Number(pollSec.value)}
           onChange={(value) => pollSec.onChange(String(value))}
         />
+        <JumpHostRow
+          serverId={savedServerId}
+          jumpServerId={jumpServerId.value}
+          onChange={jumpServerId.onChange}
+        />
+        <StartupCommandRow command={startupCommand.value} onChange={startupCommand.onChange} />
       </ListCard>
     </Section>
   );

@@ -67,7 +67,7 @@ export function ServerForm({ title, savedServer, initialValues }: ServerFormProp
       <ScrollContent>
         <ConnectionFields form={form} />
         <SignInFields form={form} />
-        <OptionFields form={form} />
+        <OptionFields form={form} savedServerId={savedServer?.id} />
         <ConnectionTest form={form} testConnection={draft.testConnection} />
         {savedServer && (
           <Button

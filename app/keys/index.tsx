@@ -1,0 +1,1 @@
+export { KeyListScreen as default } from "~/components/keys/KeyListScreen";

@@ -1,0 +1,1 @@
+export { ServerImportScreen as default } from "~/components/server-import/ServerImportScreen";

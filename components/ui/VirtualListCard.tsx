@@ -1,0 +1,40 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { mergeClassNames } from "./merge-class-names";
+import { useContentPadding } from "~/hooks/useContentPadding";
+import { FORM_MAX_WIDTH } from "~/lib/theme";
+
+interface VirtualListCardProps<Item> {
+  items: Item[];
+  /** Scrolls with the rows. */
+  header?: ReactElement;
+  renderRow(item: Item): ReactNode;
+}
+
+/** A `ListCard` for many rows. It fills its parent, and renders only the visible rows. */
+export function VirtualListCard<Item>({ items, header, renderRow }: VirtualListCardProps<Item>) {
+  const padding = useContentPadding();
+  const maxWidth = FORM_MAX_WIDTH + 2 * padding.paddingHorizontal;
+
+  return (
+    <View className="w-full flex-1 self-center" style={{ maxWidth }}>
+      <FlashList
+        data={items}
+        contentContainerStyle={padding}
+        ListHeaderComponent={header}
+        renderItem={({ item, index }) => (
+          <View
+            className={mergeClassNames(
+              "border-x border-t border-border bg-card",
+              index === 0 && "rounded-t-2xl",
+              index === items.length - 1 && "rounded-b-2xl border-b"
+            )}
+          >
+            {renderRow(item)}
+          </View>
+        )}
+      />
+    </View>
+  );
+}
