@@ -4,11 +4,13 @@ import { createConnectionServices } from "./create-connection-services";
 import { createCredentialSource } from "./create-credential-source";
 import { createDockerServices } from "./create-docker-services";
 import { createFileServices } from "./create-file-services";
+import { createHealthServices } from "./create-health-services";
 import { createKeyActions } from "./create-key-actions";
 import { createKeyLoginActions } from "./create-key-login-actions";
 import { createKeyServices } from "./create-key-services";
 import { createLockServices } from "./create-lock-services";
 import { createServerActions } from "./create-server-actions";
+import { createSnippetServices } from "./create-snippet-services";
 import { createTerminalServices } from "./create-terminal-services";
 import { createServerSelectionStore } from "./server-selection-store";
 import { createStartupStore } from "./startup-store";
@@ -35,6 +37,8 @@ export function createServices(adapters: Adapters) {
     ...createFileServices(commandServices),
     ...lockServices,
     ...keyServices,
+    ...createSnippetServices(commandServices),
+    ...createHealthServices(commandServices),
     credentialSource,
     keyActions: createKeyActions({ ...base, ...keyServices }),
     keyLoginActions: createKeyLoginActions({ ...core, ...keyServices }),
