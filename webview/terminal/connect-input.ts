@@ -1,4 +1,5 @@
 import type { Terminal } from "@xterm/xterm";
+import { connectIme } from "./connect-ime";
 import { encodeKey, type Modifiers } from "~/lib/terminal/encode-key";
 import type { PageEvent } from "~/lib/terminal/page-messages";
 import { needsPasteConfirmation, sanitizePastedText } from "~/lib/terminal/paste-text";
@@ -9,8 +10,8 @@ export function connectInput(
   sendEvent: (event: PageEvent) => void,
   isMuted: () => boolean
 ) {
+  const { commitComposition } = connectIme(terminal, (text) => pasteText(text, false));
   let isInsertingText = false;
-  let isComposing = false;
   let isModifierActive = false;
 
   /** Sends the pending composition, then what `emitData` emits. Ctrl and Alt apply to neither. */
@@ -19,14 +20,6 @@ export function connectInput(
     commitComposition();
     emitData?.();
     isInsertingText = false;
-  }
-
-  /** xterm.js sends its composition on any keydown, and an empty field ends it in the IME. */
-  function commitComposition(): void {
-    if (!isComposing || !terminal.textarea) return;
-    isComposing = false;
-    terminal.textarea.dispatchEvent(new KeyboardEvent("keydown"));
-    terminal.textarea.value = "";
   }
 
   function pasteText(rawText: string, isConfirmed: boolean): void {
@@ -46,16 +39,14 @@ export function connectInput(
 
   terminal.onData((text) => {
     const isCharacter = !isInsertingText && text.length === 1;
-    if (!isMuted()) sendEvent({ type: isCharacter ? "character" : "input", text });
+    if (text && !isMuted()) sendEvent({ type: isCharacter ? "character" : "input", text });
   });
   terminal.onBinary((text) => {
     const bytes = Array.from(text, (character) => character.charCodeAt(0));
     if (!isMuted()) sendEvent({ type: "binaryInput", bytes });
   });
   window.addEventListener("paste", handleNativePaste, true);
-  window.addEventListener("compositionend", () => (isComposing = false));
   window.addEventListener("compositionupdate", () => {
-    isComposing = true;
     // Some Android keyboards compose every word, which would delay Ctrl-C until the next space.
     if (isModifierActive) setTimeout(commitComposition);
   });

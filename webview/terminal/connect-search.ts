@@ -7,7 +7,7 @@ const SEARCH_OPTIONS: ISearchOptions = {
   decorations: {
     matchBackground: COLORS.input,
     matchOverviewRuler: COLORS["muted-foreground"],
-    activeMatchBackground: COLORS.warning,
+    activeMatchBorder: COLORS.warning,
     activeMatchColorOverviewRuler: COLORS.warning,
   },
 };

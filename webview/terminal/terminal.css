@@ -57,12 +57,12 @@ body {
   border-radius: 3px;
 }
 
-/* A 16-point dot at the top of a 44-point touch target. */
+/* A 12-point dot at the top of a 44-point touch target. */
 .selection-handle {
   position: absolute;
   z-index: 20;
   width: 44px;
   height: 44px;
-  margin-left: -22px;
-  background: radial-gradient(circle at 22px 8px, var(--primary) 7.5px, transparent 8.5px);
+  margin: -3px 0 0 -22px;
+  background: radial-gradient(circle at 22px 6px, var(--primary) 5.5px, transparent 6px);
 }

@@ -19,7 +19,8 @@ function findWordRange({ buffer, cols }: Terminal, cellIndex: number): CellRange
     const cell = buffer.active.getLine(Math.floor(index / cols))?.getCell(index % cols);
     // The second cell of a wide character has the width 0.
     return (
-      cell !== undefined && (cell.getWidth() === 0 || /[^\s"'`()[\]{}<>,;|│]/.test(cell.getChars()))
+      cell !== undefined &&
+      (cell.getWidth() === 0 || /[^\s"'`()[\]{}<>,;|\u2502]/.test(cell.getChars()))
     );
   }
 
