@@ -38,6 +38,7 @@ export function startTerminalSession(
   const statusStore = createStore<SessionStatus>(() => ({
     state: "connecting",
     hasOpened: false,
+    isOpening: true,
     ...NO_OUTCOME,
     ...INITIAL_SIZE,
   }));
@@ -54,6 +55,7 @@ export function startTerminalSession(
 
   function openShell(isInteractive: boolean): void {
     closeShell();
+    setStatus({ isOpening: true });
     const { cols, rows } = getStatus();
     const { startupCommand } = serverStore.getState().getServer(serverId);
 
@@ -66,7 +68,10 @@ export function startTerminalSession(
       onClose: handleClose,
       onOpenError(error) {
         closeShell();
-        setStatus(applyConnectFailure(getStatus(), convertToAppError(error)));
+        setStatus({
+          ...applyConnectFailure(getStatus(), convertToAppError(error)),
+          isOpening: false,
+        });
         scheduleRetry();
       },
     });
@@ -77,7 +82,7 @@ export function startTerminalSession(
       output.appendOutput(encodeUtf8(buildShellMarker(i18n.t("terminal.newShell"))));
     shell?.resize(getStatus());
     shell?.setPaused(output.isPaused());
-    setStatus({ state: "open", hasOpened: true, ...NO_OUTCOME });
+    setStatus({ state: "open", hasOpened: true, isOpening: false, ...NO_OUTCOME });
   }
 
   function handleClose({ exitCode, isDisconnected }: ChannelResult): void {

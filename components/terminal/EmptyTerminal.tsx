@@ -7,13 +7,13 @@ import { EmptyState } from "~/components/ui/EmptyState";
 import { Headline } from "~/components/ui/Headline";
 import { ScrollContent } from "~/components/ui/ScrollContent";
 import { TitleBar } from "~/components/ui/TitleBar";
+import { useOpenTerminal } from "~/hooks/useOpenTerminal";
 import { useServers } from "~/hooks/useServers";
-import { useServices } from "~/hooks/useServices";
 
 export function EmptyTerminal() {
   const { t } = useTranslation();
   const servers = useServers();
-  const { openSession } = useServices().terminalStore.getState();
+  const openTerminal = useOpenTerminal();
   const headline = { icon: SquareTerminal, title: t("terminal.empty.title") };
 
   return (
@@ -24,7 +24,7 @@ export function EmptyTerminal() {
           <View className="px-6 py-6">
             <Headline {...headline} message={t("terminal.empty.pickServer")} />
           </View>
-          <ServerPicker servers={servers} onSelect={({ id }) => openSession({ serverId: id })} />
+          <ServerPicker servers={servers} onSelect={({ id }) => openTerminal({ serverId: id })} />
         </ScrollContent>
       ) : (
         <EmptyState {...headline} message={t("terminal.empty.addServer")}>

@@ -4,14 +4,14 @@ import { KeyboardController } from "react-native-keyboard-controller";
 import { ServerPicker } from "~/components/servers/ServerPicker";
 import { IconButton } from "~/components/ui/IconButton";
 import { SheetTitle } from "~/components/ui/overlays/SheetTitle";
+import { useOpenTerminal } from "~/hooks/useOpenTerminal";
 import { useOverlays } from "~/hooks/useOverlays";
 import { useServers } from "~/hooks/useServers";
-import { useServices } from "~/hooks/useServices";
 
 export function NewSessionButton() {
   const { t } = useTranslation();
   const { showSheet } = useOverlays();
-  const { terminalStore } = useServices();
+  const openTerminal = useOpenTerminal();
   const servers = useServers();
 
   function showServerPicker(): void {
@@ -23,7 +23,7 @@ export function NewSessionButton() {
           servers={servers}
           onSelect={({ id }) => {
             closeSheet();
-            terminalStore.getState().openSession({ serverId: id });
+            openTerminal({ serverId: id });
           }}
         />
       </>

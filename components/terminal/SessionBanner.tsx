@@ -16,7 +16,8 @@ import type { TerminalSession } from "~/stores/terminal-session";
 export function SessionBanner({ session }: { session: TerminalSession }) {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
-  const { state, hasOpened, retries, error, exitCode, server } = useTerminalSession(session);
+  const { state, hasOpened, isOpening, retries, error, exitCode, server } =
+    useTerminalSession(session);
   if (state === "open" || !hasOpened || !server) return null;
 
   function getBannerText(): { title: string; message?: string; details?: string } {
@@ -54,7 +55,7 @@ export function SessionBanner({ session }: { session: TerminalSession }) {
           <Button
             size="small"
             label={t(state === "closed" ? "terminal.newShell" : "terminal.reconnect")}
-            isBusy={state === "connecting"}
+            isBusy={isOpening}
             onPress={session.reconnect}
           />
         )}

@@ -2,6 +2,8 @@ import { z } from "zod";
 import type { Modifiers } from "./encode-key";
 import { parseJson } from "~/lib/text/parse-json";
 
+const MAX_ARGUMENT_COUNT = 4096;
+
 export type SearchDirection = "older" | "newer";
 
 /** From the app to the terminal page. */
@@ -42,7 +44,12 @@ export function parsePageMessage(json: string): PageMessage | undefined {
   return pageMessageSchema.safeParse(parseJson(json)).data;
 }
 
-/** Both calls are native on Hermes. `bytes` must fit in an argument list, as one batch does. */
+/** Returns `bytes` as base64, with two calls that are native on Hermes. */
 export function encodeBatch(bytes: Uint8Array): string {
-  return btoa(Reflect.apply(String.fromCharCode, null, bytes));
+  let binaryText = "";
+  for (let index = 0; index < bytes.length; index += MAX_ARGUMENT_COUNT) {
+    const slice = bytes.subarray(index, index + MAX_ARGUMENT_COUNT);
+    binaryText += Reflect.apply(String.fromCharCode, null, slice);
+  }
+  return btoa(binaryText);
 }

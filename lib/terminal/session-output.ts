@@ -69,6 +69,8 @@ export function createSessionOutput(onPauseChange: (isPaused: boolean) => void) 
 
     /** Replaces the current view. The view that was attached last continues from its own offset. */
     attachView(nextView: OutputView): void {
+      view = null;
+      discardOldOutput();
       if (nextView !== previousView || sentOffset < log.getStartOffset()) {
         sentOffset = log.getStartOffset();
         nextView.resetScreen(

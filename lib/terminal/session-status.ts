@@ -14,6 +14,8 @@ export interface SessionStatus extends TerminalSize {
   state: SessionState;
   /** A shell has opened at least once. */
   hasOpened: boolean;
+  /** An attempt to open a shell is in progress. */
+  isOpening: boolean;
   /** The number of retries that have failed since the connection was lost. */
   retries: number;
   /** Set in the state "failed". */
