@@ -6,7 +6,7 @@ import { Text } from "./Text";
 export function CodeBlock({ text }: { text: string }) {
   return (
     <View className="flex-row items-start rounded-xl border border-border bg-background pl-3.5">
-      <Text variant="mono" selectable className="shrink grow py-3">
+      <Text variant="mono" selectable className="min-w-0 shrink grow py-3">
         {text}
       </Text>
       <CopyButton getText={() => text} />
