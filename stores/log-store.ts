@@ -17,7 +17,7 @@ interface LogState {
   error: AppError | null;
   /** Replaces the running command. It never rejects. */
   loadLines(isInteractive: boolean): Promise<void>;
-  /** Ends the remote process, and keeps the lines. */
+  /** Ends the remote process. The lines stay, unless their load was incomplete. */
   stopLoading(): void;
   updateOptions(changes: Partial<LogOptions>): void;
 }
@@ -87,7 +87,11 @@ export function createLogStore(commandRunner: CommandRunner, source: LogSource) 
 
       stopLoading() {
         controller.abort();
-        set({ status: "idle" });
+        // During a load, the lines can still be those of the previous options.
+        set(({ status, lines }) => ({
+          status: "idle",
+          lines: status === "loading" ? null : lines,
+        }));
       },
 
       updateOptions(changes) {

@@ -60,7 +60,9 @@ export function MappingRow({
           </View>
         </View>
         {[...errorMessages].map((message) => (
-          <FieldError key={message} message={message} />
+          <View key={message} className="pr-3">
+            <FieldError message={message} />
+          </View>
         ))}
       </View>
       {children}

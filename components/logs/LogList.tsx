@@ -37,8 +37,11 @@ export function LogList({ navigation }: { navigation: LogNavigation }) {
 
   useEffect(() => {
     if (selectedIndex === null) return;
-    // The keyboard covers the lower half of the list during a search.
-    void listRef.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.2 });
+    void listRef.current?.scrollToIndex({
+      index: selectedIndex,
+      viewPosition: 0.3,
+      animated: false,
+    });
   }, [selectedIndex]);
 
   function resumeAtEnd(event: ScrollEvent): void {

@@ -1,5 +1,4 @@
 import Clock from "lucide-react-native/icons/clock";
-import ListEnd from "lucide-react-native/icons/list-end";
 import Radio from "lucide-react-native/icons/radio";
 import TextWrap from "lucide-react-native/icons/text-wrap";
 import { useTranslation } from "react-i18next";
@@ -47,7 +46,6 @@ export function LogOptionsBar({
         />
         <Chip
           role="button"
-          icon={ListEnd}
           label={formatLineCount(options.lineCount)}
           isSelected={false}
           onPress={selectLineCount}
