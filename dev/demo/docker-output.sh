@@ -76,3 +76,12 @@ print_logs() {
   case $state$all_arguments in running*" -f "*) ;; *) return 0 ;; esac
   while sleep 0.3; do update_prefix "$(date +%s)" && print_log_line $((line_number += 1)); done
 }
+
+print_pull() {
+  echo "Unable to find image '$image' locally"
+  for layer in 9824c27679d3 6bc572a340ec 403e3f251637 9adfbae99cb7 7a8a46741e18 c9ebe2ff2d2c; do
+    echo "$layer: Pull complete"
+    sleep 1
+  done
+  echo "Status: Downloaded newer image for $image"
+}
