@@ -7,7 +7,7 @@ import { parseOpenSshConfig } from "./openssh-config";
 import { parseSshAddress } from "~/lib/servers/parse-ssh-address";
 
 const APPLIED_KEYWORDS = ["host", "hostname", "user", "port", "proxyjump"];
-const HOST_LINE_PATTERN = /^[^\S\r\n]*host[\s=]/gim;
+const HOST_LINE_PATTERN = /^[^\S\r\n]*host[\s=].*/gim;
 
 type Config = ReturnType<typeof parseOpenSshConfig>;
 
@@ -50,10 +50,12 @@ function listIgnoredOptions(keywords: string[]): string[] {
 }
 
 export function readOpenSshConfig(text: string): ImportSource {
-  const hostLineCount = text.match(HOST_LINE_PATTERN)?.length ?? 0;
+  const hostLines: string[] = text.match(HOST_LINE_PATTERN) ?? [];
   // The parser's errors quote the text, which could be a private key that was picked by mistake.
-  if (hostLineCount === 0) return { candidates: [], ignoredOptions: [] };
-  assertServerCountWithinLimit(hostLineCount);
+  if (hostLines.length === 0) return { candidates: [], ignoredOptions: [] };
+
+  const wildcardLineCount = hostLines.filter((line) => /[*?]/.test(line)).length;
+  assertServerCountWithinLimit(Math.max(wildcardLineCount, hostLines.length - wildcardLineCount));
 
   const config = parseOpenSshConfig(text);
   const routes = new Set(config.aliases);

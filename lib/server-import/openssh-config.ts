@@ -4,12 +4,13 @@ import { type Directive, type Line, LineType, parse } from "ssh-config";
 import { AppError, getErrorMessage } from "~/lib/errors/app-error";
 
 const PATTERN_CHARACTER = /[*?!]/;
+const EVALUATED_KEYWORD_PATTERN = /^(HostName|User|Port|ProxyJump|ProxyCommand|IdentityFile)$/i;
 
 interface HostBlock {
   /** The block's position in the file. */
   index: number;
   patterns: string[];
-  directives: Directive[];
+  options: Map<string, string>;
   matchesHost(host: string): boolean;
 }
 
@@ -43,11 +44,21 @@ function matchesPattern(pattern: string, host: string): boolean {
   return /^\**$/.test(pattern.slice(patternIndex));
 }
 
+function keepFirstValues(entries: [keyword: string, value: string][]): Map<string, string> {
+  const options = new Map<string, string>();
+  for (const [keyword, value] of entries) if (!options.has(keyword)) options.set(keyword, value);
+  return options;
+}
+
 function createBlock(index: number, patterns: string[], directives: Directive[]): HostBlock {
   return {
     index,
     patterns,
-    directives,
+    options: keepFirstValues(
+      directives
+        .filter(({ param }) => EVALUATED_KEYWORD_PATTERN.test(param))
+        .map((directive) => [directive.param.toLowerCase(), getValues(directive).join(" ")])
+    ),
     matchesHost: (host) =>
       patterns.some((pattern) => matchesPattern(pattern, host)) &&
       !patterns.some(
@@ -56,9 +67,16 @@ function createBlock(index: number, patterns: string[], directives: Directive[])
   };
 }
 
+/** A garbled keyword is an error: ignoring it could drop a port or a jump host. */
+function getKeyword({ param }: Directive): string {
+  if (/^\w+$/.test(param)) return param;
+  throw new AppError("importSyntax", `${JSON.stringify(param)} is not a keyword`);
+}
+
 function parseLines(text: string) {
   try {
-    return listDirectives(parse(text));
+    // Text that was copied from a web page can have no-break spaces.
+    return listDirectives(parse(text.replaceAll("\u00a0", " ")));
   } catch (error) {
     throw new AppError("importSyntax", getErrorMessage(error));
   }
@@ -67,12 +85,15 @@ function parseLines(text: string) {
 /** Reads the `Host` blocks of an ssh_config(5) file. `Match` blocks and `Include` are not evaluated. */
 export function parseOpenSshConfig(text: string) {
   const lines = parseLines(text);
-  const blocks = lines.flatMap((line, index) => {
-    if (!("config" in line)) return createBlock(index, ["*"], [line]);
-    return "criteria" in line
-      ? []
-      : createBlock(index, getValues(line), listDirectives(line.config));
-  });
+  const sections = lines.filter((line) => "config" in line);
+  const blocks = [
+    createBlock(-1, ["*"], lines),
+    ...sections
+      .filter((section) => !("criteria" in section))
+      .map((section, index) =>
+        createBlock(index, getValues(section), listDirectives(section.config))
+      ),
+  ];
 
   const patternBlocks = blocks.filter(({ patterns }) => PATTERN_CHARACTER.test(patterns.join()));
   const blocksByAlias = new Map<string, HostBlock[]>();
@@ -84,24 +105,20 @@ export function parseOpenSshConfig(text: string) {
     }
   }
 
-  /** Returns the options of `host` by lower-case keyword, in file order. The first value applies. */
+  /** Returns the options of `host` by lower-case keyword, in file order. */
   function getHostOptions(host: string): Map<string, string> {
-    const directives = [...(blocksByAlias.get(host) ?? []), ...patternBlocks]
-      .filter((block) => block.matchesHost(host))
-      .sort((first, second) => first.index - second.index)
-      .flatMap((block) => block.directives);
-
-    const options = new Map<string, string>();
-    for (const directive of directives) {
-      const keyword = directive.param.toLowerCase();
-      if (!options.has(keyword)) options.set(keyword, getValues(directive).join(" "));
-    }
-    return options;
+    return keepFirstValues(
+      [...(blocksByAlias.get(host) ?? []), ...patternBlocks]
+        .filter((block) => block.matchesHost(host))
+        .sort((first, second) => first.index - second.index)
+        .flatMap((block) => [...block.options])
+    );
   }
 
+  const directives = [...lines, ...sections.flatMap((section) => listDirectives(section.config))];
   return {
     aliases: [...blocksByAlias.keys()],
-    keywords: [...lines, ...blocks.flatMap((block) => block.directives)].map(({ param }) => param),
+    keywords: directives.map(getKeyword),
     getHostOptions,
   };
 }

@@ -53,7 +53,8 @@ function validateCandidate(
 
   const { path = [], message = "" } = result.error.issues[0] ?? {};
   const field = String(path[0]);
-  const value = JSON.stringify(fields[field] ?? "").slice(0, MAX_QUOTED_LENGTH);
+  const value =
+    fields[field] === undefined ? "" : JSON.stringify(fields[field]).slice(0, MAX_QUOTED_LENGTH);
   return { label, status: "invalid", problem: { code: "invalidField", field, value, message } };
 }
 

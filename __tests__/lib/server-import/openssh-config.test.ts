@@ -47,6 +47,7 @@ it.each([
   ["the first value", "Host *\nPort 1\nHost a\nPort 2", ["me@a:1"]],
   ["options above the first Host", "User root\nHost a", ["root@a"]],
   ["keywords in any case, with =", 'HOST a\r\n\thostname=b\r\n\tUSER = "x y" # z', ["x y@b"]],
+  ["no-break spaces", "Host\u00a0a\nPort\u00a01", ["me@a:1"]],
   ["a negated pattern", "Host a b\nHost * !b\nPort 1", ["me@a:1", "me@b"]],
   ["? as exactly one character", "Host web web1\nHost web?\nPort 1", ["me@web", "me@web1:1"]],
   ["several * in a pattern", "Host a.b.c a.c\nHost *.*.c\nPort 1", ["me@a.b.c:1", "me@a.c"]],
@@ -74,6 +75,7 @@ it("runs no command of a Match block", () => {
 
 it.each([
   ["an unclosed quote", "importSyntax", 'Host a\nUser "me'],
+  ["a garbled keyword", "importSyntax", "Host a\nPort: 2222"],
   ["only wildcard blocks", "importEmpty", "Host *\nUser me"],
   ["5,001 hosts", "importTooLarge", "Host a\n".repeat(5001)],
 ])("refuses %s as %s", (_name, code, text) => {

@@ -95,7 +95,7 @@ it("skips only the entries that repeat host, port and username", () => {
 it.each([
   [{ port: 70_000 }, "port", '"70000"'],
   [{ host: "a b" }, "host", '"a b"'],
-  [{ username: null }, "username", '""'],
+  [{ username: null }, "username", ""],
   [{ authType: "agent" }, "authType", '"agent"'],
   [{ tags: "web" }, "tags", '"web"'],
 ])("reports %j and keeps the other entries", (fields, field, value) => {
@@ -133,6 +133,7 @@ describe("jump hosts", () => {
 
 it.each([
   ["truncated JSON", "importSyntax", FIXTURE_TEXT.slice(0, 100)],
+  ["JSON below a comment", "importSyntax", `// servers\n${FIXTURE_TEXT}`],
   ["a newer version", "importTooNew", '{"version":2,"hosts":[]}'],
   ["other JSON", "importEmpty", '{"name":"app","version":"2.0.1"}'],
   ["an empty file", "importEmpty", ""],
