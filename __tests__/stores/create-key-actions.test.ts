@@ -118,6 +118,16 @@ describe("passphrase", () => {
     expect(services.checkStore.getState().checks[servers[1].id]).toBeUndefined();
   });
 
+  it("is checked when a form supplies it, even for an unlocked key", async () => {
+    const { servers, services } = await createServicesWithKey(TEST_PASSPHRASE);
+    await pollServer(services, servers[0]);
+    const secret = { password: null, passphrase: "wrong" };
+
+    const result = services.credentialSource.resolveDraftCredentials(servers[0], secret);
+
+    await expect(result).rejects.toMatchObject({ code: "passphraseRejected" });
+  });
+
   it("is asked again when it is wrong, without contacting the server", async () => {
     const { adapters, servers, services } = await createServicesWithKey();
     const prompts = answerSecretPrompts(services, ["wrong"]);
@@ -130,6 +140,19 @@ describe("passphrase", () => {
 });
 
 describe("a restored backup", () => {
+  it("asks for a missing password, and never tries an empty one", async () => {
+    const services = createTestServices();
+    await services.serverActions.saveServer(buildServer({ id: "web" }), TEST_SECRET);
+    services.adapters.secureStore.items.clear();
+    answerSecretPrompts(services, ["typed"]);
+
+    await services.serverActions.connectServer("web");
+
+    expect(services.adapters.sshClient.connectAttempts).toMatchObject([
+      { credentials: { password: "typed" } },
+    ]);
+  });
+
   it("reports the missing private key", async () => {
     const { adapters, servers, services } = await createServicesWithKey();
     adapters.secureStore.items.clear();

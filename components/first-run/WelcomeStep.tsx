@@ -31,7 +31,7 @@ export function WelcomeStep({ onContinue }: { onContinue(): void }) {
       }
     >
       <AppIdentity caption={t("firstRun.tagline")} />
-      <View className="w-full max-w-[330px] gap-1 self-center">
+      <View className="w-[320px] gap-1 self-center">
         {FEATURES.map(({ name, icon, color }) => (
           <ListRow
             key={name}

@@ -1,4 +1,5 @@
 import { useRouter } from "expo-router";
+import Copy from "lucide-react-native/icons/copy";
 import Pencil from "lucide-react-native/icons/pencil";
 import ServerIcon from "lucide-react-native/icons/server";
 import Share from "lucide-react-native/icons/share";
@@ -6,6 +7,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 import { ListCard } from "~/components/ui/ListCard";
 import { ListRow } from "~/components/ui/ListRow";
+import { useCopyText } from "~/hooks/useCopyText";
 import { useOverlays } from "~/hooks/useOverlays";
 import { useServices } from "~/hooks/useServices";
 import { formatPublicKeyLine, keyNameField, type SshKey } from "~/lib/keys/ssh-key";
@@ -16,10 +18,11 @@ export function KeyActionList({ sshKey }: { sshKey: SshKey }) {
   const router = useRouter();
   const { adapters, keyActions, keyStore } = useServices();
   const { confirmAction, requestText, runAction } = useOverlays();
+  const copyText = useCopyText();
+  const publicKeyLine = formatPublicKeyLine(sshKey);
 
   function sharePublicKey(): Promise<void> {
-    const text = `${formatPublicKeyLine(sshKey)}\n`;
-    return adapters.localFiles.shareTextFile(`${sshKey.name}.pub`, text);
+    return adapters.localFiles.shareTextFile(`${sshKey.name}.pub`, `${publicKeyLine}\n`);
   }
 
   function renameKey(): void {
@@ -50,11 +53,17 @@ export function KeyActionList({ sshKey }: { sshKey: SshKey }) {
   }
 
   return (
-    <ListCard className="mt-1">
+    <ListCard>
       <ListRow
         icon={ServerIcon}
         title={t("keys.install.title")}
         onPress={() => router.navigate(`/keys/${sshKey.id}/install`)}
+      />
+      <ListRow
+        hasChevron={false}
+        icon={Copy}
+        title={t("keys.copy")}
+        onPress={() => copyText(publicKeyLine)}
       />
       <ListRow icon={Share} title={t("keys.share")} onPress={() => runAction(sharePublicKey)} />
       <ListRow icon={Pencil} title={t("keys.rename")} onPress={renameKey} />

@@ -23,10 +23,10 @@ export function KeyDetail({ sshKey }: { sshKey: SshKey }) {
       <NavigationBar title={sshKey.name} />
       <ScrollContent>
         <FingerprintCard caption={t("keys.added", { age })} hostKey={sshKey} />
+        <KeyActionList sshKey={sshKey} />
         <Section title={t("keys.publicKey")}>
           <CodeBlock text={formatPublicKeyLine(sshKey)} />
         </Section>
-        <KeyActionList sshKey={sshKey} />
         {servers.length > 0 && (
           <Section title={t("keys.usedBy")}>
             <ServerPicker

@@ -1,6 +1,7 @@
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { AccessibilityInfo, ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PinDots } from "./PinDots";
 import { type IconKey, PinKeypad } from "./PinKeypad";
 import { Headline } from "~/components/ui/Headline";
@@ -8,9 +9,8 @@ import { Text } from "~/components/ui/Text";
 import { mergeClassNames } from "~/components/ui/merge-class-names";
 import { useContentPadding } from "~/hooks/useContentPadding";
 
-/** Window heights, in points, below which the keys shrink, and move beside the title. */
-const COMPACT_MAX_HEIGHT = 800;
-const SIDE_BY_SIDE_MAX_HEIGHT = 500;
+/** The safe area's height, in points, that each layout needs below a navigation bar. */
+const MIN_HEIGHTS = { withIcon: 745, withLargeKeys: 635, singleColumn: 550 };
 
 export interface PinPadProps {
   title: string;
@@ -30,8 +30,9 @@ export interface PinPadProps {
 export function PinPad({ title, hint, error, digits, rejectionCount, ...props }: PinPadProps) {
   const { width, height } = useWindowDimensions();
   const padding = useContentPadding();
-  const isCompact = height < COMPACT_MAX_HEIGHT;
-  const isSideBySide = height < SIDE_BY_SIDE_MAX_HEIGHT && width > SIDE_BY_SIDE_MAX_HEIGHT;
+  const { top, bottom } = useSafeAreaInsets();
+  const safeHeight = height - top - bottom;
+  const isSideBySide = safeHeight < MIN_HEIGHTS.singleColumn && width > height;
   const footer = <View className="min-h-12 min-w-[228px] justify-center">{props.footer}</View>;
 
   const announceError = useEffectEvent(() => {
@@ -49,7 +50,10 @@ export function PinPad({ title, hint, error, digits, rejectionCount, ...props }:
         )}
       >
         <View className="w-[320px] max-w-full shrink items-center gap-4">
-          <Headline icon={isCompact ? undefined : LockKeyhole} title={title} />
+          <Headline
+            icon={safeHeight < MIN_HEIGHTS.withIcon ? undefined : LockKeyhole}
+            title={title}
+          />
           <PinDots
             dotCount={props.dotCount}
             digitCount={digits.length}
@@ -66,7 +70,7 @@ export function PinPad({ title, hint, error, digits, rejectionCount, ...props }:
           {isSideBySide && footer}
         </View>
         <PinKeypad
-          isCompact={isCompact}
+          isCompact={safeHeight < MIN_HEIGHTS.withLargeKeys}
           isDisabled={props.isDisabled ?? false}
           cornerKey={props.cornerKey}
           onDigit={(digit) => props.onChange(digits + digit)}

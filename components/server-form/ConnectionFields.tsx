@@ -1,4 +1,4 @@
-import { useFormState } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { ServerFormPartProps } from "./server-form-props";
@@ -12,6 +12,7 @@ export function ConnectionFields({ form }: ServerFormPartProps) {
   const { t } = useTranslation();
   const { control, getValues, setFocus, setValue } = form;
   const { errors, isSubmitted } = useFormState({ control });
+  const hasPasswordField = useWatch({ control, name: "authType" }) === "password";
   const updateOptions = { shouldDirty: true, shouldValidate: isSubmitted };
 
   function applyAddress(text: string): void {
@@ -71,7 +72,7 @@ export function ConnectionFields({ form }: ServerFormPartProps) {
           name="username"
           kind="code"
           label={t("serverForm.username")}
-          onNext={() => setFocus("password")}
+          onNext={hasPasswordField ? () => setFocus("password") : undefined}
         />
       </Card>
     </Section>

@@ -9,14 +9,19 @@ import { FormTextField } from "~/components/ui/FormTextField";
 import { Section } from "~/components/ui/Section";
 import { SegmentedControl } from "~/components/ui/SegmentedControl";
 
-function KeyFields({ form: { control } }: ServerFormPartProps) {
+function KeyFields({ form: { control, setValue } }: ServerFormPartProps) {
   const { t } = useTranslation();
   const { field: keyId, fieldState } = useController({ control, name: "keyId" });
+
+  function selectKey(selectedKeyId: string): void {
+    if (selectedKeyId !== keyId.value) setValue("passphrase", "");
+    keyId.onChange(selectedKeyId);
+  }
 
   return (
     <>
       <View className="-mx-4 -my-1">
-        <KeySelectionRow keyId={keyId.value} onChange={keyId.onChange} />
+        <KeySelectionRow keyId={keyId.value} onChange={selectKey} />
       </View>
       <FieldError message={fieldState.error?.message} />
       {keyId.value !== null && (

@@ -25,7 +25,7 @@ function describeProblem(problem: ImportProblem, t: TFunction): EntryText {
 
   const { field, value, message } = problem;
   return {
-    data: `${field}: ${value}`,
+    data: value && `${field}: ${value}`,
     note: isValidationKey(message) ? t(`validation.${message}`) : t("serverImport.invalidValue"),
   };
 }
