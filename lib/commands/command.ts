@@ -7,7 +7,7 @@ export interface CommandRequest {
   /** "sh" (the default) sets `LC_ALL=C`. "userShell" is `$SHELL`, in the user's locale. */
   interpreter?: "sh" | "userShell";
   usesSudo?: boolean;
-  /** The command's stdin, at most `MAX_INPUT_BYTES`. The command runs only if all of it arrives. */
+  /** The command's stdin, at most 2 MB. The command runs only if all of it arrives. */
   input?: Uint8Array;
   /** Ends the command and its child processes. */
   signal?: AbortSignal;

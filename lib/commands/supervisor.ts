@@ -9,7 +9,7 @@ export const COMMAND_START_MARKER = "--hostglass-command--";
 export const SUDO_PROMPT_MARKER = "hostglass-sudo-prompt:";
 export const STOP_REQUEST = "stop\n";
 
-export const MAX_INPUT_BYTES = 2 * BYTES_PER_MEGABYTE;
+const MAX_INPUT_BYTES = 2 * BYTES_PER_MEGABYTE;
 /** Linux limits one argument to 128 kB. */
 const MAX_COMMAND_BYTES = 120 * BYTES_PER_KILOBYTE;
 

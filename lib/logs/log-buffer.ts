@@ -1,7 +1,7 @@
 import { getActiveStyle, stripAnsi } from "./ansi";
 
-export const MAX_LINE_COUNT = 10_000;
-export const MAX_LINE_LENGTH = 2_000;
+const MAX_LINE_COUNT = 10_000;
+const MAX_LINE_LENGTH = 2_000;
 /** Android passes the clipboard through a 1 MB Binder buffer. */
 const MAX_CLIPBOARD_LENGTH = 200_000;
 

@@ -27,8 +27,12 @@ export async function startDockerDaemon() {
 
   /** Runs a shell script as root, in which `docker` addresses this daemon. Resolves to its stdout. */
   async function runDockerScript(script: string): Promise<string> {
-    const { NODE_ENV, PATH } = process.env;
-    const env = { NODE_ENV, PATH, DOCKER_HOST: dockerHost, DOCKER_CONFIG: directoryPath };
+    const env = {
+      NODE_ENV: process.env.NODE_ENV,
+      PATH: process.env.PATH,
+      DOCKER_HOST: dockerHost,
+      DOCKER_CONFIG: directoryPath,
+    };
     const { stdout } = await promisify(execFile)("sh", ["-ec", script], {
       cwd: directoryPath,
       env,

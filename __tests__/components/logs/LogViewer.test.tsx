@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { registerCleanup } from "~/test/cleanup";
 import { fillField, flushUpdates, pressControl } from "~/test/jest/render-app";
 import { renderDockerSegment } from "~/test/jest/render-docker";
 
@@ -16,6 +17,8 @@ async function renderLogs(response = { stdout: "error one\nok\nerror two\n" }) {
 async function renderFollowedLogs() {
   const host = await renderLogs();
   await pressControl("Follow", "checkbox");
+  // Stops the follower before the services close its connection.
+  registerCleanup(() => act(() => host.services.appStatusStore.setState({ isForeground: false })));
   return { ...host, follower: host.commands.findCommands(FOLLOW_PATTERN)[0] };
 }
 
