@@ -4,14 +4,11 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useOverlays } from "./useOverlays";
 
-/** Asks before a screen with edits is left. Call the returned function before leaving after a save. */
-export function useDiscardGuard(hasEdits: boolean): () => void {
+export function useDiscardConfirmation() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { confirmAction } = useOverlays();
-  const isExitAllowedRef = useRef(false);
 
-  function confirmDiscard(): Promise<boolean> {
+  return function confirmDiscard(): Promise<boolean> {
     return confirmAction({
       title: t("common.discard.title"),
       message: t("common.discard.message"),
@@ -19,7 +16,14 @@ export function useDiscardGuard(hasEdits: boolean): () => void {
       cancelLabel: t("common.discard.cancel"),
       isDestructive: true,
     });
-  }
+  };
+}
+
+/** Asks before a screen with edits is left. Call the returned function before leaving after a save. */
+export function useDiscardGuard(hasEdits: boolean): () => void {
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation();
+  const isExitAllowedRef = useRef(false);
 
   usePreventRemove(hasEdits, async ({ data }) => {
     if (isExitAllowedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);

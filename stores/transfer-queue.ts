@@ -1,5 +1,5 @@
 import { createStore } from "zustand/vanilla";
-import { convertToAppError, hasErrorCode } from "~/lib/errors/app-error";
+import { convertToAppError } from "~/lib/errors/app-error";
 import { runTransfer } from "~/lib/files/run-transfer";
 import type { SftpSessions } from "~/lib/files/sftp-sessions";
 import {
@@ -18,9 +18,11 @@ interface TransferQueueState {
   cancelTransfer(transferId: string): void;
   /** Starts a failed or cancelled transfer again from its first byte. */
   retryTransfer(transferId: string): void;
-  /** Cancels the transfer and removes it from the list. A finished download stays in app storage. */
-  removeTransfer(transferId: string): void;
+  /** Cancels each match and removes it from the list. A finished download stays in app storage. */
+  removeTransfers(isMatch: (transfer: Transfer) => boolean): void;
 }
+
+export type TransferQueue = ReturnType<typeof createTransferQueue>;
 
 /** Runs one transfer at a time for each server, so that a transfer's flow control sees the whole link. */
 export function createTransferQueue(sftpSessions: SftpSessions, localFiles: LocalFiles) {
@@ -38,32 +40,29 @@ export function createTransferQueue(sftpSessions: SftpSessions, localFiles: Loca
       });
     }
 
+    function abortRun({ id, serverId }: Transfer): void {
+      const run = runsByServerId.get(serverId);
+      if (run?.transferId === id) run.controller.abort();
+    }
+
     function deletePickedFile({ direction, localUri }: Transfer): void {
       if (direction === "up") void Promise.allSettled([localFiles.deletePickedFile(localUri)]);
     }
 
     async function executeTransfer(transfer: Transfer, signal: AbortSignal): Promise<void> {
       const { id, serverId } = transfer;
-      const temporaryPaths: string[] = [];
       const onChange = (changes: Partial<Transfer>) => updateTransfer(id, changes);
-      const context = {
-        localFiles,
-        signal,
-        onChange,
-        onTemporaryPath: (path: string) => temporaryPaths.push(path),
-      };
 
       onChange({ state: "running" });
       try {
         const result = await sftpSessions.runWithSession(
           { serverId, isInteractive: true },
-          (sftp) => runTransfer(transfer, { ...context, sftp })
+          (sftp, onTemporaryPath) =>
+            runTransfer(transfer, { sftp, localFiles, signal, onChange, onTemporaryPath })
         );
         onChange({ ...result, bytesDone: result.bytesTotal, state: "done" });
         deletePickedFile(transfer);
       } catch (error) {
-        if (hasErrorCode(error, "disconnected"))
-          sftpSessions.removeOnNextSession(serverId, temporaryPaths);
         if (!signal.aborted) onChange({ state: "failed", error: convertToAppError(error) });
       }
     }
@@ -96,8 +95,7 @@ export function createTransferQueue(sftpSessions: SftpSessions, localFiles: Loca
         const transfer = findTransfer(transferId);
         if (!transfer || !isActiveTransfer(transfer)) return;
 
-        const run = runsByServerId.get(transfer.serverId);
-        if (run?.transferId === transferId) run.controller.abort();
+        abortRun(transfer);
         updateTransfer(transferId, { state: "cancelled" });
       },
 
@@ -114,14 +112,26 @@ export function createTransferQueue(sftpSessions: SftpSessions, localFiles: Loca
         startNextTransfer(transfer.serverId);
       },
 
-      removeTransfer(transferId) {
-        const transfer = findTransfer(transferId);
-        if (!transfer) return;
-
-        get().cancelTransfer(transferId);
-        set({ transfers: get().transfers.filter(({ id }) => id !== transferId) });
-        deletePickedFile(transfer);
+      removeTransfers(isMatch) {
+        const removedTransfers = new Set(get().transfers.filter(isMatch));
+        set({ transfers: get().transfers.filter((transfer) => !removedTransfers.has(transfer)) });
+        removedTransfers.forEach(abortRun);
+        removedTransfers.forEach(deletePickedFile);
       },
     };
+  });
+}
+
+/** Calls `listener` when a running transfer becomes "done" or "failed". */
+export function subscribeToTransferEnd(
+  transferQueue: TransferQueue,
+  listener: (transfer: Transfer) => void
+) {
+  return transferQueue.subscribe(({ transfers }, previousState) => {
+    const previousTransfers = new Set(previousState.transfers);
+    transfers
+      .filter((transfer) => !previousTransfers.has(transfer))
+      .filter(({ state }) => state === "done" || state === "failed")
+      .forEach((transfer) => listener(transfer));
   });
 }

@@ -1,4 +1,7 @@
+import Folder from "lucide-react-native/icons/folder";
+import SquareTerminal from "lucide-react-native/icons/square-terminal";
 import { memo } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ServerCardMetrics } from "./ServerCardMetrics";
 import { ServerCardProblem } from "./ServerCardProblem";
@@ -16,6 +19,11 @@ import { useServerMetrics } from "~/hooks/useServerMetrics";
 import { useServerState } from "~/hooks/useServerState";
 import { formatLogin, type Server } from "~/lib/servers/server";
 
+const MENU_SEGMENTS = [
+  { segment: "terminal", icon: SquareTerminal },
+  { segment: "files", icon: Folder },
+] as const;
+
 interface ServerCardProps {
   server: Server;
   /** The detail pane shows this server. */
@@ -23,6 +31,7 @@ interface ServerCardProps {
 }
 
 export const ServerCard = memo(function ServerCard({ server, isSelected }: ServerCardProps) {
+  const { t } = useTranslation();
   const { state, error } = useServerState(server);
   const { samples, latestSample } = useServerMetrics(server.id);
   const openServer = useOpenServer();
@@ -30,12 +39,22 @@ export const ServerCard = memo(function ServerCard({ server, isSelected }: Serve
   const isLive = state === "online" && samples.length > 0;
   const isLoading = !latestSample && (state === "unchecked" || state === "online");
 
+  function showMenu(): void {
+    showServerMenu(
+      MENU_SEGMENTS.map(({ segment, icon }) => ({
+        label: t(`segments.${segment}`),
+        icon,
+        onPress: () => openServer(server.id, segment),
+      }))
+    );
+  }
+
   return (
     <Card className={mergeClassNames("mb-3", isSelected && "border-primary")}>
       <Touchable
         className="gap-3 px-4 py-3.5"
         onPress={() => openServer(server.id)}
-        onLongPress={() => showServerMenu()}
+        onLongPress={showMenu}
       >
         <View className="-ml-[3px] flex-row items-center gap-2">
           <ServerStatusDot server={server} />

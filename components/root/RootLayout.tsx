@@ -12,6 +12,7 @@ import { BcryptHost } from "~/components/keys/BcryptHost";
 import { LockHost } from "~/components/lock/LockHost";
 import { StartupFailureScreen } from "~/components/lock/StartupFailureScreen";
 import { PromptHost } from "~/components/prompts/PromptHost";
+import { TransferWatcher } from "~/components/transfers/TransferWatcher";
 import { OverlayHost } from "~/components/ui/overlays/OverlayHost";
 import { useServices } from "~/hooks/useServices";
 import { COLORS } from "~/lib/theme";
@@ -27,6 +28,7 @@ function AppContent() {
         <OverlayHost>
           {isSetupComplete ? <RootStack /> : <FirstRunScreen />}
           <PromptHost />
+          <TransferWatcher />
         </OverlayHost>
       </LockHost>
     </>

@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 import { DockerSegment } from "~/components/docker/DockerSegment";
+import { FilesSegment } from "~/components/files/FilesSegment";
 import { OverviewSegment } from "~/components/overview/OverviewSegment";
 import { TerminalSegment } from "~/components/terminal/TerminalSegment";
 import type { Server } from "~/lib/servers/server";
@@ -14,5 +15,6 @@ interface SegmentDefinition {
 export const SEGMENTS: SegmentDefinition[] = [
   { name: "overview", Content: OverviewSegment },
   { name: "docker", Content: DockerSegment },
+  { name: "files", Content: FilesSegment },
   { name: "terminal", Content: TerminalSegment },
 ];

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { type RefreshControlProps, View } from "react-native";
 import { mergeClassNames } from "./merge-class-names";
 import { useContentPadding } from "~/hooks/useContentPadding";
 import { FORM_MAX_WIDTH } from "~/lib/theme";
@@ -9,11 +9,17 @@ interface VirtualListCardProps<Item> {
   items: Item[];
   /** Scrolls with the rows. */
   header?: ReactElement;
+  refreshControl?: ReactElement<RefreshControlProps>;
   renderRow(item: Item): ReactNode;
 }
 
 /** A `ListCard` for many rows. It fills its parent, and renders only the visible rows. */
-export function VirtualListCard<Item>({ items, header, renderRow }: VirtualListCardProps<Item>) {
+export function VirtualListCard<Item>({
+  items,
+  header,
+  refreshControl,
+  renderRow,
+}: VirtualListCardProps<Item>) {
   const padding = useContentPadding();
   const maxWidth = FORM_MAX_WIDTH + 2 * padding.paddingHorizontal;
 
@@ -23,10 +29,14 @@ export function VirtualListCard<Item>({ items, header, renderRow }: VirtualListC
         data={items}
         contentContainerStyle={padding}
         ListHeaderComponent={header}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
         renderItem={({ item, index }) => (
           <View
             className={mergeClassNames(
-              "border-x border-t border-border bg-card",
+              "overflow-hidden border-x border-t border-border bg-card",
               index === 0 && "rounded-t-2xl",
               index === items.length - 1 && "rounded-b-2xl border-b"
             )}

@@ -25,3 +25,14 @@ export async function statRegularFile(sftp: SftpSession, path: string): Promise<
   if (attributes.type === "file") return attributes;
   throw new AppError("notRegularFile", `${path} has the type ${attributes.type}, expected file`);
 }
+
+/** Resolves to the directory in which the session starts, or to `/` when the server cannot name it. */
+export async function findHomeDirectory(sftp: SftpSession): Promise<string> {
+  try {
+    const path = await sftp.realpath(".");
+    return path.startsWith("/") ? path : "/";
+  } catch (error) {
+    if (hasErrorCode(error, "pathNotFound", "permissionDenied")) return "/";
+    throw error;
+  }
+}

@@ -1,3 +1,4 @@
+import { hasErrorCode } from "~/lib/errors/app-error";
 import type { ConnectionPool, ConnectionTarget } from "~/lib/ssh/connection-pool";
 import type { SftpSession } from "~/lib/ssh/sftp-session";
 
@@ -16,6 +17,13 @@ export type SftpSessions = ReturnType<typeof createSftpSessions>;
 export function createSftpSessions(connectionPool: ConnectionPool) {
   const sharedSessions = new Map<string, SharedSession>();
   const leftoverPathsByServerId = new Map<string, string[]>();
+
+  function addLeftoverPaths(serverId: string, paths: string[]): void {
+    leftoverPathsByServerId.set(
+      serverId,
+      paths.concat(leftoverPathsByServerId.get(serverId) ?? [])
+    );
+  }
 
   function removeLeftoverFiles(serverId: string, session: SftpSession): void {
     const leftoverPaths = leftoverPathsByServerId.get(serverId) ?? [];
@@ -53,23 +61,20 @@ export function createSftpSessions(connectionPool: ConnectionPool) {
   }
 
   return {
-    /** Schedules the removal of temporary files that a disconnect left on the server. */
-    removeOnNextSession(serverId: string, paths: string[]): void {
-      leftoverPathsByServerId.set(serverId, [
-        ...(leftoverPathsByServerId.get(serverId) ?? []),
-        ...paths,
-      ]);
-    },
-
+    /** The next session removes each temporary file of an `operation` that a disconnect ends. */
     async runWithSession<Result>(
       target: ConnectionTarget,
-      operation: (sftp: SftpSession) => Promise<Result>
+      operation: (sftp: SftpSession, onTemporaryPath: (path: string) => void) => Promise<Result>
     ): Promise<Result> {
       const shared = sharedSessions.get(target.serverId) ?? openSession(target);
       clearTimeout(shared.idleTimer);
       shared.userCount += 1;
+      const temporaryPaths: string[] = [];
       try {
-        return await operation(await shared.session);
+        return await operation(await shared.session, (path) => temporaryPaths.push(path));
+      } catch (error) {
+        if (hasErrorCode(error, "disconnected")) addLeftoverPaths(target.serverId, temporaryPaths);
+        throw error;
       } finally {
         shared.userCount -= 1;
         scheduleIdleClose(target.serverId, shared);

@@ -1,3 +1,5 @@
+import { formatName } from "./file-name";
+import { getBaseName } from "./remote-path";
 import type { AppError } from "~/lib/errors/app-error";
 
 export interface Transfer {
@@ -9,6 +11,8 @@ export interface Transfer {
   localUri: string;
   /** The user has confirmed that an upload replaces an existing file. */
   allowsOverwrite: boolean;
+  /** The download was requested alone, so its share sheet opens when it finishes. */
+  opensShareSheet: boolean;
   bytesDone: number;
   bytesTotal: number;
   bytesPerSecond: number | null;
@@ -20,7 +24,7 @@ export type TransferRequest = Pick<
   Transfer,
   "serverId" | "direction" | "remotePath" | "bytesTotal"
 > &
-  Partial<Pick<Transfer, "localUri" | "allowsOverwrite">>;
+  Partial<Pick<Transfer, "localUri" | "allowsOverwrite" | "opensShareSheet">>;
 
 const PROGRESS_INTERVAL_MS = 200;
 /** The weight of the latest interval in the displayed rate. */
@@ -30,6 +34,7 @@ export function createTransfer(request: TransferRequest): Transfer {
   const defaults = {
     localUri: "",
     allowsOverwrite: false,
+    opensShareSheet: false,
     bytesDone: 0,
     bytesPerSecond: null,
     error: null,
@@ -39,6 +44,40 @@ export function createTransfer(request: TransferRequest): Transfer {
 
 export function isActiveTransfer({ state }: Transfer): boolean {
   return state === "queued" || state === "running";
+}
+
+export function isFinishedDownload({ state, direction }: Transfer): boolean {
+  return state === "done" && direction === "down";
+}
+
+export function getTransferName({ remotePath }: Transfer): string {
+  return formatName(getBaseName(remotePath));
+}
+
+/** From 0 to 100. A file that reports the size 0 has no progress until it is done. */
+export function calculateProgressPct({ state, bytesDone, bytesTotal }: Transfer): number {
+  if (state === "done") return 100;
+  return bytesTotal > 0 ? Math.min(100, (100 * bytesDone) / bytesTotal) : 0;
+}
+
+/** Returns null while the rate or the size is unknown. */
+export function calculateRemainingSec({
+  bytesDone,
+  bytesTotal,
+  bytesPerSecond,
+}: Transfer): number | null {
+  return bytesPerSecond && bytesTotal > bytesDone
+    ? Math.ceil((bytesTotal - bytesDone) / bytesPerSecond)
+    : null;
+}
+
+/** Returns the transfer that stands for the queue: an active one, a failed one, or the newest. */
+export function selectPrimaryTransfer(transfers: Transfer[]): Transfer | undefined {
+  const findByState = (expectedState: Transfer["state"]) =>
+    transfers.find(({ state }) => state === expectedState);
+  return (
+    findByState("running") ?? findByState("queued") ?? findByState("failed") ?? transfers.at(-1)
+  );
 }
 
 /** Returns a function that takes each new byte count, and reports it with the rate a few times a second. */

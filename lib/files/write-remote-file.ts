@@ -1,5 +1,6 @@
 import { assertPathIsFree, findAttributes, statRegularFile } from "./remote-attributes";
 import { getParentPath, joinPath } from "./remote-path";
+import { AppError } from "~/lib/errors/app-error";
 import type { RemoteAttributes, SftpSession, UploadSource } from "~/lib/ssh/sftp-session";
 
 const NEW_FILE_MODE = 0o666;
@@ -9,6 +10,8 @@ const PRIVATE_MODE = 0o600;
 export interface WriteRequest extends Omit<UploadSource, "mode"> {
   path: string;
   allowsOverwrite: boolean;
+  /** Fails an overwrite with `ownerChange` when the account cannot keep the owner and the group. */
+  requiresSameOwner?: boolean;
   /** Receives the temporary file's path, which a disconnect leaves on the server. */
   onTemporaryPath?(temporaryPath: string): void;
 }
@@ -20,6 +23,15 @@ async function copyOwnership(sftp: SftpSession, path: string, { uid, gid }: Remo
 
   const { uid: ownUid } = await sftp.stat(path);
   await Promise.allSettled([sftp.chown(path, ownUid, gid)]);
+}
+
+async function assertOwnership(sftp: SftpSession, path: string, expected: RemoteAttributes) {
+  const { uid, gid } = await sftp.stat(path);
+  if (uid === expected.uid && gid === expected.gid) return;
+  throw new AppError(
+    "ownerChange",
+    `the new file belongs to ${uid}:${gid}, expected ${expected.uid}:${expected.gid}`
+  );
 }
 
 async function replacePath(sftp: SftpSession, temporaryPath: string, path: string): Promise<void> {
@@ -76,6 +88,7 @@ async function overwriteFile(sftp: SftpSession, request: WriteRequest): Promise<
     PRIVATE_MODE,
     async (temporaryPath) => {
       await copyOwnership(sftp, temporaryPath, attributes);
+      if (request.requiresSameOwner) await assertOwnership(sftp, temporaryPath, attributes);
       await sftp.chmod(temporaryPath, attributes.mode);
       await replacePath(sftp, temporaryPath, path);
     }
@@ -90,4 +103,14 @@ export async function writeRemoteFile(sftp: SftpSession, request: WriteRequest):
   const isOverwrite =
     request.allowsOverwrite && (await findAttributes(sftp, request.path)) !== null;
   return isOverwrite ? overwriteFile(sftp, request) : createFile(sftp, request);
+}
+
+/** Fails when `path` exists. */
+export function createEmptyFile(sftp: SftpSession, path: string): Promise<void> {
+  return sftp.upload(path, {
+    size: 0,
+    mode: NEW_FILE_MODE,
+    readChunk: async () => new Uint8Array(),
+    async onProgress() {},
+  });
 }

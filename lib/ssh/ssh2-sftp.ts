@@ -3,6 +3,7 @@ import type { RemoteAttributes, RemoteEntry, SftpSession } from "./sftp-session"
 import { sendSftpRequest } from "./ssh2-sftp-request";
 import { downloadRemoteFile, uploadRemoteFile } from "./ssh2-sftp-transfer";
 import { AppError } from "~/lib/errors/app-error";
+import { isPathSegment } from "~/lib/files/file-name";
 
 const PERMISSION_BITS = 0o7777;
 /** OpenSSH returns 100 entries for each request. The first round also detects the end of a short list. */
@@ -49,7 +50,10 @@ async function listEntries(
       const batches = await Promise.all(
         Array.from({ length: requestCount }, () => readBatch(sftp, path, handle))
       );
-      const entries = batches.flatMap((batch) => batch ?? []);
+      // A name with a slash would address a path outside the directory.
+      const entries = batches
+        .flatMap((batch) => batch ?? [])
+        .filter(({ filename }) => isPathSegment(filename));
       await onBatch(
         entries.map(({ filename, attrs }) => ({ name: filename, ...convertStats(attrs) }))
       );
