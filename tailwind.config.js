@@ -9,6 +9,7 @@ module.exports = {
   corePlugins: { backgroundOpacity: false, borderOpacity: false, textOpacity: false },
   theme: {
     colors: { ...COLORS, transparent: "transparent" },
-    fontFamily: FONT_FAMILIES,
+    // On the phone, NativeWind's preset extends `sans` and `mono`, which only an extension overrides.
+    extend: { fontFamily: FONT_FAMILIES },
   },
 };
