@@ -26,7 +26,7 @@ export interface TextSpan {
 }
 
 /** A progress bar redraws its line after a carriage return, so only the last version is kept. */
-function applyCarriageReturns(line: string): string {
+export function applyCarriageReturns(line: string): string {
   return line.split("\r").findLast((part) => part.replace(CONTROL_PATTERN, "") !== "") ?? "";
 }
 
