@@ -1,13 +1,10 @@
 import { createDockerDetailLoader } from "./create-docker-detail-loader";
 import { createDockerHostStore, type DockerHostState } from "./docker-host-store";
-import type { Unsubscribe } from "~/lib/adapters";
+import { createRefreshLoop, isExpired } from "~/lib/async/refresh-loop";
 import type { ContainerAction } from "~/lib/docker/container";
 import type { DockerClient } from "~/lib/docker/docker-client";
 import { getUnavailableCode, requiresUserAction } from "~/lib/docker/docker-errors";
 import { convertToAppError } from "~/lib/errors/app-error";
-
-/** An older list is discarded when it becomes visible again, so that it is never shown as current. */
-const MAX_HIDDEN_AGE_MS = 90_000;
 
 interface DockerHostDependencies {
   dockerClient: DockerClient;
@@ -24,11 +21,6 @@ export function createDockerHost(
 ) {
   const store = createDockerHostStore();
   const detailLoader = createDockerDetailLoader(dockerClient, store, serverId);
-  let watcherCount = 0;
-  let isPolling = false;
-  let startedReadCount = 0;
-  let appliedReadNumber = 0;
-  let timer: ReturnType<typeof setTimeout> | undefined;
 
   async function readList(isInteractive: boolean): Promise<Partial<DockerHostState>> {
     try {
@@ -45,43 +37,23 @@ export function createDockerHost(
     }
   }
 
-  function scheduleNextRead(): void {
-    const { error } = store.getState();
-    const intervalMs = getPollIntervalMs(serverId);
-    if (!isPolling || intervalMs === null || (error && requiresUserAction(error))) return;
-    timer = setTimeout(() => refreshList(false), intervalMs);
-  }
-
-  /** Resolves when `docker ps` has answered. It never rejects. */
-  async function refreshList(isInteractive: boolean): Promise<void> {
-    clearTimeout(timer);
-    startedReadCount += 1;
-    const readNumber = startedReadCount;
-    const changes = await readList(isInteractive);
-    if (readNumber <= appliedReadNumber) return;
-
-    appliedReadNumber = readNumber;
-    store.setState(changes);
-    if (isPolling && changes.containers) detailLoader.loadDetails(changes.containers);
-    if (readNumber === startedReadCount) scheduleNextRead();
-  }
-
-  function stopPolling(): void {
-    isPolling = false;
-    clearTimeout(timer);
-    detailLoader.stopLoading();
-  }
-
-  function updatePolling(): void {
-    if (watcherCount === 0 || getPollIntervalMs(serverId) === null) return stopPolling();
-    if (isPolling) return;
-
-    isPolling = true;
-    if (Date.now() - (store.getState().updatedAt ?? Infinity) > MAX_HIDDEN_AGE_MS) {
+  const loop = createRefreshLoop({
+    readResult: readList,
+    getIntervalMs: () => getPollIntervalMs(serverId),
+    applyResult(changes): void {
+      store.setState(changes);
+      if (loop.isPolling() && changes.containers) detailLoader.loadDetails(changes.containers);
+    },
+    isBlocked() {
+      const { error } = store.getState();
+      return error !== null && requiresUserAction(error);
+    },
+    onStart() {
+      if (!isExpired(store.getState().updatedAt)) return;
       store.setState({ containers: null, error: null, statsById: new Map() });
-    }
-    void refreshList(false);
-  }
+    },
+    onStop: detailLoader.stopLoading,
+  });
 
   function setPendingAction(containerIds: string[], action: ContainerAction | null): void {
     const pendingActionsById = new Map(store.getState().pendingActionsById);
@@ -93,23 +65,14 @@ export function createDockerHost(
 
   return {
     store,
-    refreshList,
-    updatePolling,
+    serverId,
+    /** Resolves when `docker ps` has answered. It never rejects. */
+    refreshList: loop.refreshData,
+    updatePolling: loop.updatePolling,
+    watchList: loop.addWatcher,
 
-    watchList(): Unsubscribe {
-      watcherCount += 1;
-      updatePolling();
-      return () => {
-        watcherCount -= 1;
-        // A navigation removes one watcher before it adds the next, which must not restart `stats`.
-        void Promise.resolve().then(updatePolling);
-      };
-    },
-
-    /** Stops polling, and discards the list and the results of outstanding reads. */
-    resetHost(): void {
-      stopPolling();
-      appliedReadNumber = startedReadCount;
+    resetState(): void {
+      loop.resetLoop();
       store.setState(store.getInitialState());
     },
 
@@ -122,7 +85,7 @@ export function createDockerHost(
       try {
         await dockerClient.runAction({ serverId, isInteractive: true }, action, idleIds);
       } finally {
-        if (getPollIntervalMs(serverId) !== null) await refreshList(false);
+        await loop.refreshAfterChange();
         setPendingAction(idleIds, null);
       }
     },

@@ -1,12 +1,13 @@
-import { type CommandServices, subscribeToAccountChange } from "./create-command-services";
+import type { CommandServices } from "./create-command-services";
 import { createDockerHost, type DockerHost } from "./create-docker-host";
+import { createPollingGroup } from "./create-polling-group";
 import { createDockerClient } from "~/lib/docker/docker-client";
 
 export function createDockerServices(services: CommandServices) {
-  const { addDisposer, appStatusStore, commandRunner, connectionPool, serverStore } = services;
+  const { commandRunner, connectionPool, serverStore } = services;
   const { getServer, updateServer } = serverStore.getState();
   const hosts = new Map<string, DockerHost>();
-  let isDisposed = false;
+  const { addPoller, getPollIntervalMs } = createPollingGroup(services);
 
   const dockerClient = createDockerClient({
     connectionPool,
@@ -14,33 +15,15 @@ export function createDockerServices(services: CommandServices) {
     usesSudo: (serverId) => getServer(serverId).usesSudoForDocker,
   });
 
-  function getPollIntervalMs(serverId: string): number | null {
-    const { isForeground, isLocked, hasNetwork } = appStatusStore.getState();
-    const server = serverStore.getState().serversById.get(serverId);
-    const isEnabled = isForeground && hasNetwork && !isLocked && !isDisposed;
-    return server && isEnabled ? server.pollSec * 1000 : null;
-  }
-
   function getHost(serverId: string): DockerHost {
-    const host =
-      hosts.get(serverId) ?? createDockerHost({ dockerClient, getPollIntervalMs }, serverId);
+    const existingHost = hosts.get(serverId);
+    if (existingHost) return existingHost;
+
+    const host = createDockerHost({ dockerClient, getPollIntervalMs }, serverId);
     hosts.set(serverId, host);
+    addPoller(host);
     return host;
   }
-
-  addDisposer(appStatusStore.subscribe(() => hosts.forEach((host) => host.updatePolling())));
-  addDisposer(
-    subscribeToAccountChange(serverStore, (serverId) => {
-      const host = hosts.get(serverId);
-      host?.resetHost();
-      // The pool closes the previous login's connection after this listener returns.
-      void Promise.resolve().then(host?.updatePolling);
-    })
-  );
-  addDisposer(() => {
-    isDisposed = true;
-    hosts.forEach((host) => host.resetHost());
-  });
 
   const dockerHosts = {
     getHost,
