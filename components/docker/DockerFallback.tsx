@@ -1,14 +1,15 @@
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
-import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { DockerUnavailable } from "./DockerUnavailable";
-import { RefreshListButton } from "./RefreshListButton";
 import { SudoToggleButton } from "./SudoToggleButton";
+import { NoNetworkState } from "~/components/polling/NoNetworkState";
+import { RefreshButton } from "~/components/polling/RefreshButton";
 import { EmptyState } from "~/components/ui/EmptyState";
 import { ErrorState } from "~/components/ui/ErrorState";
 import { useAppStatus } from "~/hooks/useAppStatus";
 import { useDockerState } from "~/hooks/useDockerHost";
+import { useServices } from "~/hooks/useServices";
 import { isSudoError } from "~/lib/commands/sudo-errors";
 import { getUnavailableCode } from "~/lib/docker/docker-errors";
 import type { Server } from "~/lib/servers/server";
@@ -18,18 +19,9 @@ export function DockerFallback({ server, children }: { server: Server; children:
   const { t } = useTranslation();
   const { hasNetwork } = useAppStatus();
   const error = useDockerState(server.id, (state) => state.error);
+  const { refreshList } = useServices().dockerHosts.getHost(server.id);
 
-  if (!hasNetwork) {
-    const message = t("errors.networkUnreachable.message");
-    return (
-      <EmptyState
-        icon={WifiOff}
-        color="warning"
-        title={t("dashboard.noNetwork.title")}
-        message={message}
-      />
-    );
-  }
+  if (!hasNetwork) return <NoNetworkState />;
   if (!error) return children;
 
   const unavailableCode = getUnavailableCode(error);
@@ -38,7 +30,7 @@ export function DockerFallback({ server, children }: { server: Server; children:
 
   const remedies = (
     <>
-      <RefreshListButton server={server} error={error} />
+      <RefreshButton server={server} error={error} onRefresh={refreshList} />
       {isSudoError(error) && <SudoToggleButton server={server} variant="link" />}
     </>
   );

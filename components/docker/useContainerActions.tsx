@@ -6,7 +6,7 @@ import Square from "lucide-react-native/icons/square";
 import SquareTerminal from "lucide-react-native/icons/square-terminal";
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
-import { ActionFailure } from "./ActionFailure";
+import { useFailureSheet } from "~/components/servers/useFailureSheet";
 import { useOpenTerminal } from "~/hooks/useOpenTerminal";
 import { type MenuItem, useOverlays } from "~/hooks/useOverlays";
 import { useServices } from "~/hooks/useServices";
@@ -20,7 +20,6 @@ import {
 } from "~/lib/docker/container";
 import { type ContainerGroup, selectGroupTargets } from "~/lib/docker/container-list";
 import { buildShellCommand } from "~/lib/docker/docker-commands";
-import { hasErrorCode } from "~/lib/errors/app-error";
 
 const ACTION_ICONS = { start: Play, resume: Play, restart: RotateCw, stop: Square };
 
@@ -33,7 +32,8 @@ export function useContainerActions(serverId: string) {
   const { t } = useTranslation();
   const router = useRouter();
   const { dockerHosts, serverStore } = useServices();
-  const { confirmAction, showSheet } = useOverlays();
+  const { confirmAction } = useOverlays();
+  const showFailure = useFailureSheet();
   const openTerminal = useOpenTerminal();
 
   async function runAction(action: ContainerAction, subjectName: string, containers: Container[]) {
@@ -43,10 +43,7 @@ export function useContainerActions(serverId: string) {
         containers.map(({ id }) => id)
       );
     } catch (error) {
-      if (hasErrorCode(error, "cancelled")) return;
-      showSheet((closeSheet) => (
-        <ActionFailure subjectName={subjectName} error={error} onClose={closeSheet} />
-      ));
+      showFailure(subjectName, error);
     }
   }
 

@@ -1,13 +1,22 @@
+import { useRouter } from "expo-router";
 import HardDrive from "lucide-react-native/icons/hard-drive";
 import { useTranslation } from "react-i18next";
 import { DiskRow } from "./DiskRow";
 import { MetricCard } from "./MetricCard";
 import { Badge } from "~/components/ui/Badge";
 import { Text } from "~/components/ui/Text";
+import { getDiskUsageRoute } from "~/lib/health/routes";
 import type { MetricSample } from "~/lib/metrics/metric-sample";
 
-export function DisksCard({ sample, isStale }: { sample: MetricSample; isStale: boolean }) {
+interface DisksCardProps {
+  serverId: string;
+  sample: MetricSample;
+  isStale: boolean;
+}
+
+export function DisksCard({ serverId, sample, isStale }: DisksCardProps) {
   const { t } = useTranslation();
+  const router = useRouter();
   const { disks, areDisksStale } = sample;
 
   return (
@@ -22,7 +31,12 @@ export function DisksCard({ sample, isStale }: { sample: MetricSample; isStale: 
         <Text variant="caption">{t("overview.noDisks")}</Text>
       )}
       {disks.map((disk) => (
-        <DiskRow key={disk.mount} disk={disk} isStale={isStale || areDisksStale} />
+        <DiskRow
+          key={disk.mount}
+          disk={disk}
+          isStale={isStale || areDisksStale}
+          onPress={() => router.push(getDiskUsageRoute(serverId, disk.mount))}
+        />
       ))}
     </MetricCard>
   );

@@ -5,23 +5,26 @@ import { InterfacesCard } from "./InterfacesCard";
 import { MemoryCard } from "./MemoryCard";
 import { NetworkCard } from "./NetworkCard";
 import { SystemCard } from "./SystemCard";
+import { ToolsCard } from "./ToolsCard";
 import type { ChartHistory } from "~/components/metrics/TimeChart";
 import { useLayoutWidth } from "~/hooks/useLayoutWidth";
+import type { PolledResource } from "~/hooks/usePolledResource";
 import { useServerMetrics } from "~/hooks/useServerMetrics";
 import { useServerState } from "~/hooks/useServerState";
+import type { HealthReport } from "~/lib/health/findings";
 import type { MetricSample } from "~/lib/metrics/metric-sample";
 import { calculateTimeAxis } from "~/lib/metrics/sample-history";
 import type { Server } from "~/lib/servers/server";
 
 const MIN_TWO_COLUMN_WIDTH = 600;
 
-export function OverviewCards({
-  server,
-  latestSample,
-}: {
+interface OverviewCardsProps {
   server: Server;
   latestSample: MetricSample;
-}) {
+  health: PolledResource<HealthReport>;
+}
+
+export function OverviewCards({ server, latestSample, health }: OverviewCardsProps) {
   const { state } = useServerState(server);
   const { samples, systemInfo } = useServerMetrics(server.id);
   const { width, handleLayout } = useLayoutWidth();
@@ -43,7 +46,8 @@ export function OverviewCards({
         </View>
       </View>
       <NetworkCard history={history} />
-      <DisksCard sample={latestSample} isStale={isStale} />
+      <DisksCard serverId={server.id} sample={latestSample} isStale={isStale} />
+      <ToolsCard serverId={server.id} health={health} />
       <InterfacesCard interfaces={latestSample.interfaces} isStale={isStale} />
       <SystemCard server={server} sample={latestSample} systemInfo={systemInfo} />
     </View>

@@ -1,16 +1,18 @@
 import Activity from "lucide-react-native/icons/activity";
-import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
+import { HealthFindings } from "./HealthFindings";
 import { OverviewCards } from "./OverviewCards";
 import { OverviewSkeleton } from "./OverviewSkeleton";
 import { StaleDataNotice } from "./StaleDataNotice";
+import { NoNetworkState } from "~/components/polling/NoNetworkState";
 import { ServerRemedyButton } from "~/components/servers/ServerRemedyButton";
 import { EmptyState } from "~/components/ui/EmptyState";
 import { ErrorState } from "~/components/ui/ErrorState";
 import { RefreshIndicator } from "~/components/ui/RefreshIndicator";
 import { useAsyncAction } from "~/hooks/useAsyncAction";
 import { useContentPadding } from "~/hooks/useContentPadding";
+import { useHealthReport } from "~/hooks/useHealthReport";
 import { useServerMetrics } from "~/hooks/useServerMetrics";
 import { useServerState } from "~/hooks/useServerState";
 import { useServices } from "~/hooks/useServices";
@@ -22,7 +24,10 @@ export function OverviewSegment({ server }: { server: Server }) {
   const { state, error } = useServerState(server);
   const { latestSample } = useServerMetrics(server.id);
   const contentPadding = useContentPadding();
-  const refresh = useAsyncAction(() => metricsPoller.checkServers([server.id]));
+  const health = useHealthReport(server.id);
+  const refresh = useAsyncAction(() =>
+    Promise.all([metricsPoller.checkServers([server.id]), health.refreshData(false)])
+  );
 
   if (latestSample) {
     return (
@@ -32,22 +37,14 @@ export function OverviewSegment({ server }: { server: Server }) {
       >
         <View className="gap-3">
           <StaleDataNotice server={server} />
-          <OverviewCards server={server} latestSample={latestSample} />
+          <HealthFindings server={server} health={health} />
+          <OverviewCards server={server} latestSample={latestSample} health={health} />
         </View>
       </ScrollView>
     );
   }
 
-  if (state === "noNetwork") {
-    return (
-      <EmptyState
-        icon={WifiOff}
-        color="warning"
-        title={t("dashboard.noNetwork.title")}
-        message={t("errors.networkUnreachable.message")}
-      />
-    );
-  }
+  if (state === "noNetwork") return <NoNetworkState />;
   if (error?.code === "metricsUnavailable") {
     return (
       <EmptyState

@@ -9,6 +9,9 @@ export interface HostProfile {
   txBps: number;
   uptimeDays: number;
   temperatureC?: number;
+  ioPressurePct?: number;
+  /** The package whose update requires a reboot. */
+  rebootPackage?: string;
   disks: { source: string; mount: string; totalGB: number; usedPct: number }[];
 }
 
@@ -54,6 +57,8 @@ export const DEMO_HOSTS: DemoHost[] = [
       rxBps: 1_150_000,
       txBps: 6_700_000,
       uptimeDays: 112,
+      ioPressurePct: 38,
+      rebootPackage: "linux-image-amd64",
       disks: [{ source: "/dev/sda2", mount: "/", totalGB: 500, usedPct: 93 }],
     },
   },

@@ -1,11 +1,16 @@
 import { mkdirSync, renameSync, writeFileSync } from "node:fs";
 import { delimiter, dirname, join } from "node:path";
 import type { DemoHost, HostProfile } from "./host-profiles";
+import { buildHealthFiles } from "./simulated-health";
 import { createMetricsSimulation } from "./simulated-metrics";
+import { createProcessSimulation } from "./simulated-processes";
 import { createTemporaryDirectory } from "~/test/temporary-directory";
 
 const STAND_IN_DIRECTORY = join(__dirname, "bin");
-const SIMULATED_PATH_PATTERN = /(?<![\w/])\/(proc\/|sys\/|etc\/os-release)/g;
+const SIMULATED_PATH_PATTERN =
+  /(?<![\w/])\/(proc\/|sys\/|run\/(?:systemd|reboot-)|etc\/(?:os-release|passwd|fstab))/g;
+/** Shortly before the process script's second sample. */
+const SECOND_SAMPLE_DELAY_MS = 450;
 const KILOBYTES_PER_GIGABYTE = 1024 * 1024;
 
 function buildDiskTable({ disks }: HostProfile): string {
@@ -21,6 +26,7 @@ function buildDiskTable({ disks }: HostProfile): string {
 export function createSimulatedHost(host: DemoHost, profile: HostProfile) {
   const rootDirectory = createTemporaryDirectory();
   const generateMetricFiles = createMetricsSimulation(profile);
+  const { staticFiles, generateStatFiles } = createProcessSimulation(host.name);
 
   function writeFiles(contentsByPath: Record<string, string>): void {
     for (const [relativePath, content] of Object.entries(contentsByPath)) {
@@ -32,7 +38,11 @@ export function createSimulatedHost(host: DemoHost, profile: HostProfile) {
     }
   }
 
-  writeFiles({ disks: buildDiskTable(profile) });
+  function writeProcessCounters(): void {
+    writeFiles({ ...generateMetricFiles(), ...generateStatFiles() });
+  }
+
+  writeFiles({ disks: buildDiskTable(profile), ...buildHealthFiles(profile), ...staticFiles });
 
   return {
     env: {
@@ -42,8 +52,15 @@ export function createSimulatedHost(host: DemoHost, profile: HostProfile) {
     },
 
     rewriteScript(script: string): string {
-      writeFiles(generateMetricFiles());
-      return script.replace(SIMULATED_PATH_PATTERN, `${rootDirectory}/$1`);
+      if (script.includes("*/stat")) writeProcessCounters();
+      else writeFiles(generateMetricFiles());
+      if (script.includes("@@baselineStat"))
+        setTimeout(writeProcessCounters, SECOND_SAMPLE_DELAY_MS);
+
+      return script
+        .replace(SIMULATED_PATH_PATTERN, `${rootDirectory}/$1`)
+        .replace("measured_path=", `$&${rootDirectory}/filesystem`)
+        .replace(/^kill -s (?=\w+ \d+')/m, "signal-process ");
     },
   };
 }

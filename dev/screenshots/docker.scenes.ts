@@ -1,5 +1,9 @@
+import { openScriptedDocker } from "./open-scripted-docker";
+import { runCleanups } from "~/test/cleanup";
 import { openDockerSegment } from "~/test/e2e/open-docker";
 import { test } from "~/test/e2e/preview-app";
+
+test.afterEach(runCleanups);
 
 test("container list", async ({ app, page, t }) => {
   await openDockerSegment(app, "web-01");
@@ -84,4 +88,49 @@ test("docker unavailable", async ({ app, t }) => {
   await openDockerSegment(app, "pi-hole");
   await app.getControl(t("docker.sudo.enterPassword")).waitFor();
   await app.saveScreenshot("docker-sudo-password-required");
+});
+
+test("container list loading", async ({ app }) => {
+  await openScriptedDocker(app, "sleep 5; exit 1");
+  await app.saveScreenshot("docker-skeleton");
+});
+
+test("no containers", async ({ app, t }) => {
+  await openScriptedDocker(app, "exit 0");
+  await app.getText(t("docker.empty.title")).waitFor();
+  await app.saveScreenshot("docker-empty");
+});
+
+test("no CLI", async ({ app, t }) => {
+  await openScriptedDocker(app, "echo 'sh: 1: docker: not found' >&2; exit 127");
+  await app.getText(t("errors.dockerMissing.title")).waitFor();
+  await app.saveScreenshot("docker-missing");
+});
+
+test("failed action and failed logs", async ({ app, t }) => {
+  await openScriptedDocker(
+    app,
+    `case $1 in
+      start) echo 'Error response from daemon: network shop_default not found' >&2; exit 1 ;;
+      logs) echo 'Error response from daemon: configured logging driver does not support reading' >&2; exit 1 ;;
+    esac`
+  );
+  await app.pressControl(`${t("docker.actions.start")}: worker`);
+  await app.getText(t("errors.dockerFailed.title")).waitFor();
+  await app.saveScreenshot("docker-action-failed");
+  await app.pressControl(t("common.done"));
+  await app.pressControl(t("docker.menu", { name: "api" }));
+  await app.pressControl(t("logs.title"));
+  await app.getControl(t("common.retry")).waitFor();
+  await app.pressControl(t("common.details"));
+  await app.saveScreenshot("logs-failed");
+});
+
+test("ended logs", async ({ app, t }) => {
+  await openDockerSegment(app, "web-01");
+  await app.pressControl(t("docker.menu", { name: "worker" }));
+  await app.pressControl(t("logs.title"));
+  await app.pressControl(t("logs.follow"), "checkbox");
+  await app.getText(t("logs.ended.title")).waitFor();
+  await app.saveScreenshot("logs-ended");
 });

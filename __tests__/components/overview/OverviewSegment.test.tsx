@@ -1,16 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { POLL_SCRIPT_PATTERN } from "~/test/fakes/fake-ssh-client";
 import { buildPollOutput } from "~/test/fixtures/poll-output";
-import { advanceTime, renderApp } from "~/test/jest/render-app";
-import { buildServer } from "~/test/test-services";
-
-const SERVER = buildServer();
-
-async function renderOverview() {
-  const app = await renderApp({ servers: [SERVER], initialUrl: `/servers/${SERVER.id}` });
-  await advanceTime(1000);
-  return app;
-}
+import { advanceTime } from "~/test/jest/render-app";
+import { renderOverview } from "~/test/jest/render-overview";
 
 it.each([
   "Debian GNU/Linux 12 · up 3 days",
@@ -35,9 +27,9 @@ it("shows no temperature for a host without a sensor", async () => {
 });
 
 it("keeps the last values beside the error when the server goes offline", async () => {
-  const { sshClient } = await renderOverview();
+  const { sshClient, server } = await renderOverview();
 
-  sshClient.connectFailures.set(SERVER.host, "refused");
+  sshClient.connectFailures.set(server.host, "refused");
   sshClient.dropConnections();
   await advanceTime(5000);
 

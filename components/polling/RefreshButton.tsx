@@ -3,19 +3,18 @@ import { useTranslation } from "react-i18next";
 import { ServerRemedyButton } from "~/components/servers/ServerRemedyButton";
 import { Button } from "~/components/ui/Button";
 import { useAsyncAction } from "~/hooks/useAsyncAction";
-import { useServices } from "~/hooks/useServices";
 import type { AppError } from "~/lib/errors/app-error";
 import { isBlockingError } from "~/lib/servers/server-state";
 
-type RefreshListButtonProps = Omit<ComponentProps<typeof ServerRemedyButton>, "onConnected"> & {
+type RefreshButtonProps = Omit<ComponentProps<typeof ServerRemedyButton>, "onConnected"> & {
   error: AppError;
+  onRefresh(isInteractive: boolean): Promise<void>;
 };
 
-/** The remedy for a list that failed with `error`: sign in, enter the sudo password, or try again. */
-export function RefreshListButton({ server, error, ...buttonProps }: RefreshListButtonProps) {
+/** The remedy for a read that failed with `error`: sign in, enter the sudo password, or try again. */
+export function RefreshButton({ server, error, onRefresh, ...buttonProps }: RefreshButtonProps) {
   const { t } = useTranslation();
-  const { dockerHosts } = useServices();
-  const refresh = useAsyncAction(() => dockerHosts.getHost(server.id).refreshList(true));
+  const refresh = useAsyncAction(() => onRefresh(true));
 
   if (isBlockingError(error))
     return <ServerRemedyButton {...buttonProps} server={server} onConnected={refresh.run} />;

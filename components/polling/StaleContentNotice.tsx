@@ -1,0 +1,55 @@
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { useTranslation } from "react-i18next";
+import { RefreshButton } from "./RefreshButton";
+import { ErrorNotice } from "~/components/ui/ErrorNotice";
+import { Notice } from "~/components/ui/Notice";
+import { Text } from "~/components/ui/Text";
+import { useAppStatus } from "~/hooks/useAppStatus";
+import { useCurrentTime } from "~/hooks/useCurrentTime";
+import { useFormatters } from "~/hooks/useFormatters";
+import type { PolledResource } from "~/hooks/usePolledResource";
+import type { Server } from "~/lib/servers/server";
+
+interface StaleContentNoticeProps {
+  server: Server;
+  resource: Pick<PolledResource<unknown>, "error" | "updatedAt" | "refreshData">;
+}
+
+/** Says why the content below it is not current. */
+export function StaleContentNotice({ server, resource }: StaleContentNoticeProps) {
+  const { t } = useTranslation();
+  const { formatAge } = useFormatters();
+  const { hasNetwork } = useAppStatus();
+  const currentTime = useCurrentTime(1000);
+  const { error, updatedAt, refreshData } = resource;
+  const ageText = t("docker.lastUpdated", {
+    age: formatAge(currentTime - (updatedAt ?? currentTime)),
+  });
+
+  if (!hasNetwork || !error) {
+    return (
+      <Notice
+        tone="warning"
+        icon={WifiOff}
+        title={t("dashboard.noNetwork.title")}
+        message={ageText}
+      />
+    );
+  }
+
+  return (
+    <ErrorNotice error={error}>
+      <Text variant="secondary" className="mb-3 mt-1">
+        {ageText}
+      </Text>
+      <RefreshButton
+        server={server}
+        error={error}
+        variant="outline"
+        size="small"
+        className="self-start"
+        onRefresh={refreshData}
+      />
+    </ErrorNotice>
+  );
+}

@@ -1,0 +1,15 @@
+import { advanceTime, renderApp } from "./render-app";
+import { createFakeHealthHost } from "~/test/fakes/fake-health";
+import { buildServer } from "~/test/test-services";
+
+/** Renders the Overview of a server that `host` answers for. */
+export async function renderOverview(host = createFakeHealthHost()) {
+  const server = buildServer();
+  await renderApp({
+    adapters: host.adapters,
+    servers: [server],
+    initialUrl: `/servers/${server.id}`,
+  });
+  await advanceTime(1000);
+  return Object.assign(host, { server });
+}
