@@ -1,5 +1,43 @@
-import type { CoreServices } from "./create-connection-services";
+import type { CommandServices } from "./create-command-services";
+import { subscribeToServerDeletion } from "./server-store";
+import { createSnippetHistory } from "./snippet-history";
+import { createSnippetRunStore } from "./snippet-run-store";
+import { createSnippetStore } from "./snippet-store";
+import { AppError } from "~/lib/errors/app-error";
 
-export function createSnippetServices(_core: CoreServices) {
-  return {};
+export function createSnippetServices(services: CommandServices) {
+  const { addDisposer, documentStorage, serverStore } = services;
+  const snippetStore = createSnippetStore(documentStorage);
+  const snippetHistory = createSnippetHistory(documentStorage);
+  const snippetRunStore = createSnippetRunStore(services, snippetHistory);
+
+  /** Throws `snippetRunning` during a run, which would otherwise lose its Stop button. */
+  function clearHistory(snippetId: string): void {
+    const { listActiveRuns, removeSnapshots } = snippetRunStore.getState();
+    if (listActiveRuns().some((run) => run.snippetId === snippetId))
+      throw new AppError("snippetRunning", `snippet ${snippetId} has an active run`);
+
+    snippetHistory.clearRuns(snippetId);
+    removeSnapshots(snippetId);
+  }
+
+  function deleteSnippet(snippetId: string): void {
+    clearHistory(snippetId);
+    snippetStore.getState().removeSnippet(snippetId);
+  }
+
+  addDisposer(
+    subscribeToServerDeletion(serverStore, (serverId) => {
+      const { snippets, clearDefaultServer } = snippetStore.getState();
+      clearDefaultServer(serverId);
+      snippets.forEach(({ id }) => snippetHistory.removeServer(id, serverId));
+    })
+  );
+
+  return {
+    snippetStore,
+    snippetHistory,
+    snippetRunStore,
+    snippetActions: { clearHistory, deleteSnippet },
+  };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
+import { InsertSnippetButton } from "./InsertSnippetButton";
 import { SelectionBar } from "./SelectionBar";
 import { TerminalMenuButton } from "./TerminalMenuButton";
 import { TerminalSearchBar } from "./TerminalSearchBar";
@@ -15,7 +16,7 @@ const MIN_WINDOW_HEIGHT_WITH_KEYBOARD = 480;
 
 export interface TerminalHeaderProps extends SessionViewProps {
   title: ReactNode;
-  /** The last button. */
+  /** The last button. "Hide keyboard" replaces it, because a fourth would cover the title. */
   action: ReactNode;
 }
 
@@ -38,13 +39,13 @@ export function TerminalHeader({ session, view, title, action }: TerminalHeaderP
     return (
       <>
         <View className="flex-1 overflow-hidden">{title}</View>
-        {isKeyboardVisible && hideKeyboardButton}
+        <InsertSnippetButton view={view} />
         <TerminalMenuButton
           session={session}
           view={view}
           onSearch={() => setSearchedSessionId(session.id)}
         />
-        {action}
+        {isKeyboardVisible ? hideKeyboardButton : action}
       </>
     );
   }

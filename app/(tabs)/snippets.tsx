@@ -1,0 +1,1 @@
+export { SnippetListScreen as default } from "~/components/snippets/SnippetListScreen";

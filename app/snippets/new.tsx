@@ -1,0 +1,1 @@
+export { NewSnippetScreen as default } from "~/components/snippet-form/NewSnippetScreen";

@@ -1,0 +1,64 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { RerunActions } from "./RerunActions";
+import { RunSummary } from "./RunSummary";
+import { ServerPane } from "./ServerPane";
+import { StopButton } from "./StopButton";
+import { CommandCard } from "~/components/snippets/CommandCard";
+import { ErrorNotice } from "~/components/ui/ErrorNotice";
+import { NavigationBar } from "~/components/ui/NavigationBar";
+import { useContentPadding } from "~/hooks/useContentPadding";
+import { describeRun } from "~/lib/snippets/describe-run";
+import type { Snippet } from "~/lib/snippets/snippet";
+import { filterResults, isRunActive, type ResultCategory } from "~/lib/snippets/snippet-run";
+import type { LiveSnapshot } from "~/stores/snippet-run-store";
+
+/** The summary appears above the first pane, and must not be scrolled out of view. */
+const FIXED_SCROLL_OFFSET = { disabled: true };
+
+/** One run: its command, its summary and a pane for each server. */
+export function RunDetail({ snapshot, snippet }: { snapshot: LiveSnapshot; snippet: Snippet }) {
+  const { t } = useTranslation();
+  const { run, outputs, saveError } = snapshot;
+  const [category, setCategory] = useState<ResultCategory | null>(null);
+  const isActive = isRunActive(run);
+
+  const header = (
+    <View className="gap-3">
+      <CommandCard command={run.command} usesSudo={run.usesSudo} />
+      {saveError && <ErrorNotice error={saveError} />}
+      {!isActive && run.results.length > 1 && (
+        <RunSummary run={run} selectedCategory={category} onSelectCategory={setCategory} />
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <NavigationBar title={snippet.title} subtitle={describeRun(run, t)}>
+        {isActive && <StopButton runId={run.id} />}
+      </NavigationBar>
+      <View className="w-full max-w-[880px] flex-1 self-center">
+        <FlashList
+          data={category ? filterResults(run, category) : run.results}
+          keyExtractor={({ serverId }) => serverId}
+          renderItem={({ item }) => (
+            <ServerPane
+              snippetId={snippet.id}
+              runId={run.id}
+              result={item}
+              output={outputs?.[item.serverId]}
+              isOutputEvicted={outputs === null}
+            />
+          )}
+          ListHeaderComponent={header}
+          contentContainerStyle={useContentPadding()}
+          maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+        />
+      </View>
+      {!isActive && <RerunActions snippet={snippet} run={run} />}
+    </>
+  );
+}

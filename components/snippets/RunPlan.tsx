@@ -1,0 +1,44 @@
+import { useTranslation } from "react-i18next";
+import { ServerStatusDot } from "~/components/servers/ServerStatusDot";
+import { CodeBlock } from "~/components/ui/CodeBlock";
+import { ListCard } from "~/components/ui/ListCard";
+import { ListRow } from "~/components/ui/ListRow";
+import { Section } from "~/components/ui/Section";
+import { Text } from "~/components/ui/Text";
+import { formatLogin, type Server } from "~/lib/servers/server";
+import type { Snippet } from "~/lib/snippets/snippet";
+
+/** More servers are listed by name only, in one text. */
+const MAX_ROW_COUNT = 5;
+
+/** The exact command and every server, for the confirmation of a run. */
+export function RunPlan({ snippet, servers }: { snippet: Snippet; servers: Server[] }) {
+  const { t } = useTranslation();
+
+  function renderRow(server: Server) {
+    return (
+      <ListRow
+        key={server.id}
+        title={server.name}
+        subtitle={formatLogin(server)}
+        isSubtitleMonospace
+        leading={<ServerStatusDot server={server} />}
+      />
+    );
+  }
+
+  return (
+    <>
+      <CodeBlock text={snippet.command} />
+      <Section title={t("snippets.serverCount", { count: servers.length })}>
+        <ListCard>
+          {servers.length <= MAX_ROW_COUNT ? (
+            servers.map(renderRow)
+          ) : (
+            <Text className="px-4 py-3">{servers.map(({ name }) => name).join(", ")}</Text>
+          )}
+        </ListCard>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { ErrorNotice } from "~/components/ui/ErrorNotice";
+import { Notice } from "~/components/ui/Notice";
+import { useAppStatus } from "~/hooks/useAppStatus";
+import { FORM_MAX_WIDTH } from "~/lib/theme";
+
+/** The banner for stored data that cannot be read, or else for a missing network. */
+export function SnippetNotices() {
+  const { t } = useTranslation();
+  const { hasNetwork, storageErrors } = useAppStatus();
+  if (hasNetwork && storageErrors.length === 0) return null;
+
+  return (
+    <View className="items-center px-4 pb-3">
+      <View className="w-full" style={{ maxWidth: FORM_MAX_WIDTH }}>
+        {storageErrors.length > 0 ? (
+          <ErrorNotice error={storageErrors[0]} />
+        ) : (
+          <Notice
+            tone="warning"
+            icon={WifiOff}
+            title={t("dashboard.noNetwork.title")}
+            message={t("snippets.noNetwork")}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,10 @@
+import { useTranslation } from "react-i18next";
+import { useFormatters } from "./useFormatters";
+import type { RunOutput } from "~/lib/snippets/run-output";
+
+/** Returns the line that stands for the omitted middle of `output`. */
+export function useTruncationMarker(output: RunOutput): string {
+  const { t } = useTranslation();
+  const { formatBytes } = useFormatters();
+  return t("snippets.output.truncated", { size: formatBytes(output.omittedByteCount) });
+}
