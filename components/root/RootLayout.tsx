@@ -12,6 +12,7 @@ import { BcryptHost } from "~/components/keys/BcryptHost";
 import { LockHost } from "~/components/lock/LockHost";
 import { StartupFailureScreen } from "~/components/lock/StartupFailureScreen";
 import { PromptHost } from "~/components/prompts/PromptHost";
+import { SnippetRunWatcher } from "~/components/snippet-run/SnippetRunWatcher";
 import { TransferWatcher } from "~/components/transfers/TransferWatcher";
 import { OverlayHost } from "~/components/ui/overlays/OverlayHost";
 import { useServices } from "~/hooks/useServices";
@@ -29,6 +30,7 @@ function AppContent() {
           {isSetupComplete ? <RootStack /> : <FirstRunScreen />}
           <PromptHost />
           <TransferWatcher />
+          <SnippetRunWatcher />
         </OverlayHost>
       </LockHost>
     </>
