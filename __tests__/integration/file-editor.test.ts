@@ -46,7 +46,7 @@ describe.each([
 
   it("writes through a link, and keeps the mode, the owner and the line endings", async () => {
     const { path, createFile, openFile, readFile } = await startClient(sshdOptions);
-    createFile("a\r\nb\r\n", { ...owner, mode: 0o754 });
+    createFile("a\r\nb\r\n", { ...owner, mode: 0o6754 });
     fs.symlinkSync(path, `${path}.link`);
     const { mode, uid, gid } = fs.statSync(path);
 
@@ -68,9 +68,14 @@ describe.each([
 
     expect([savedContent, readFile()]).toEqual(["", "old\n"]);
   });
+});
 
+describe.each([
+  ["without sudo", false, {}],
+  ["with sudo", true, { userId: 0 }],
+])("an interrupted save %s", (_description, usesSudo, owner) => {
   it("leaves the old or the whole new content after a cut at each of 20 seeded points", async () => {
-    const client = await startClient(sshdOptions, { roundTripMs: 4, bytesPerSecond: 3_000_000 });
+    const client = await startClient({}, { roundTripMs: 4, bytesPerSecond: 3_000_000 });
     const newText = "new line\n".repeat(20_000);
     const contents = [];
 

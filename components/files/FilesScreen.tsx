@@ -5,8 +5,8 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { DirectoryBrowser } from "./DirectoryBrowser";
+import { FilesTitleBar } from "./FilesTitleBar";
 import { NewEntryButton } from "./NewEntryButton";
-import { ServerSelector } from "./ServerSelector";
 import { FileView } from "~/components/editor/FileView";
 import { AddServerButton } from "~/components/servers/AddServerButton";
 import { EmptyState } from "~/components/ui/EmptyState";
@@ -55,10 +55,9 @@ export function FilesScreen() {
       <SplitPanes
         list={
           <>
-            <TitleBar title={t("tabs.files")}>
-              <ServerSelector server={server} />
+            <FilesTitleBar server={server}>
               <NewEntryButton serverId={server.id} variant="primary" onOpenFile={openFile} />
-            </TitleBar>
+            </FilesTitleBar>
             <DirectoryBrowser
               server={server}
               openPath={editor?.serverId === server.id ? editor.path : undefined}

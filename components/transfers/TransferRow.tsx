@@ -7,20 +7,15 @@ import Upload from "lucide-react-native/icons/upload";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { TransferProgress } from "./TransferProgress";
 import { TransferStatus } from "./TransferStatus";
 import { Icon } from "~/components/ui/Icon";
 import { IconButton } from "~/components/ui/IconButton";
-import { ProgressBar } from "~/components/ui/ProgressBar";
 import { Text } from "~/components/ui/Text";
 import { Touchable } from "~/components/ui/Touchable";
 import { useOverlays } from "~/hooks/useOverlays";
 import { useServices } from "~/hooks/useServices";
-import {
-  calculateProgressPct,
-  getTransferName,
-  isActiveTransfer,
-  type Transfer,
-} from "~/lib/files/transfer";
+import { getTransferName, isActiveTransfer, type Transfer } from "~/lib/files/transfer";
 
 interface TransferRowProps {
   transfer: Transfer;
@@ -95,9 +90,7 @@ export function TransferRow({ transfer, otherCount = 0, onPress, onDismiss }: Tr
           onPress={isActive ? () => cancelTransfer(id) : onDismiss}
         />
       </View>
-      {state === "running" && (
-        <ProgressBar percent={calculateProgressPct(transfer)} className="mx-4 mb-3.5 bg-input" />
-      )}
+      {state === "running" && <TransferProgress transfer={transfer} />}
     </View>
   );
 }

@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 import { Text } from "~/components/ui/Text";
 import { useErrorText } from "~/hooks/useErrorText";
 import { useFormatters } from "~/hooks/useFormatters";
-import { calculateProgressPct, calculateRemainingSec, type Transfer } from "~/lib/files/transfer";
+import { calculateProgressPct, type Transfer } from "~/lib/files/transfer";
 
-/** "92 of 148 MB · 14 MB/s · 4 s left", or the state of a transfer that is not running. */
+/** "92 of 148 MB · 14 MB/s", or the state of a transfer that is not running. */
 export function TransferStatus({
   transfer,
   showsRemedy,
@@ -14,8 +14,7 @@ export function TransferStatus({
 }) {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
-  const { formatByteRatio, formatBytes, formatDuration, formatPercent, formatRate } =
-    useFormatters();
+  const { formatByteRatio, formatBytes, formatPercent, formatRate } = useFormatters();
   const { state, direction, bytesDone, bytesTotal, bytesPerSecond, error } = transfer;
 
   if (state === "failed") {
@@ -33,7 +32,6 @@ export function TransferStatus({
   if (state === "queued" || state === "cancelled")
     return <Text variant="caption">{t(`transfers.${state}`)}</Text>;
 
-  const remainingSec = calculateRemainingSec(transfer);
   const parts =
     state === "done"
       ? [
@@ -44,7 +42,10 @@ export function TransferStatus({
       : [
           bytesTotal > 0 ? formatByteRatio(bytesDone, bytesTotal) : formatBytes(bytesDone),
           bytesPerSecond && formatRate(bytesPerSecond),
-          remainingSec && t("transfers.timeLeft", { duration: formatDuration(remainingSec) }),
         ];
-  return <Text variant="monoCaption">{parts.filter(Boolean).join(" · ")}</Text>;
+  return (
+    <Text variant="monoCaption" numberOfLines={state === "running" ? 1 : 2} adjustsFontSizeToFit>
+      {parts.filter(Boolean).join(" · ")}
+    </Text>
+  );
 }

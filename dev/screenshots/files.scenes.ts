@@ -38,6 +38,17 @@ test("directory states", async ({ app, files, t }) => {
   await app.saveScreenshot("files-missing");
 });
 
+test("connection states", async ({ app, files, t }) => {
+  await files.pressMenuItem(t("files.directoryActions"), t("transfers.title"));
+  await app.saveScreenshot("files-transfers-empty");
+  const proxy = await routeThroughProxy(app, "db-primary");
+  proxy.stallConnections();
+  await app.openPath("/files");
+  await app.saveScreenshot("files-loading");
+  proxy.cutConnections();
+  await app.saveScreenshot("files-error");
+});
+
 test("unusual files", async ({ app, files, t }) => {
   writeFileSync(`${files.directoryPath}/${LONG_NAME}`, "");
   writeFileSync(`${files.directoryPath}/two\nlines`, "");
@@ -46,6 +57,9 @@ test("unusual files", async ({ app, files, t }) => {
   await files.goToPath(files.directoryPath);
   await app.pressControl(t("files.filter"));
   await app.saveScreenshot("files-filter");
+  await app.fillField(t("files.filter"), "nginx");
+  await app.saveScreenshot("files-no-results");
+  await app.pressControl(t("common.closeSearch"));
   await files.openEntry("legacy.ini");
   await app.saveScreenshot("editor-read-only");
 });
@@ -60,7 +74,7 @@ test("transfers", async ({ app, files, page, t }) => {
   await files.pressEntryAction("compose.yaml", t("files.download"));
   await page.getByText(t("transfers.finished")).click();
   await files.pressEntryAction("dump.sql.gz", t("files.download"));
-  await app.getText(/\d.* · .* · .*\d\D*[^%]$/).waitFor();
+  await app.getText(/^\D*([4-9]\d|1[0-3]\d)[^\dB]+148/).waitFor();
   proxy.stallConnections();
   await app.saveScreenshot("files-transfer");
   await files.pressMenuItem(t("files.directoryActions"), t("transfers.title"));

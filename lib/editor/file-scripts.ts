@@ -23,7 +23,8 @@ export function buildReadScript(path: string, maxByteCount: number): string {
 
 /**
  * Backs the file up, then rewrites it from stdin. Unlike a rename, this keeps the inode, and with it
- * the owner, ACLs, hard links and bind mounts. It prints the backup's path if a restore fails.
+ * the owner, ACLs, hard links and bind mounts. A write clears only the setuid and setgid bits.
+ * The script prints the backup's path if a restore fails.
  */
 export function buildWriteScript(path: string, expectedSize: number): string {
   return `${buildFileCheck(path)}
@@ -33,11 +34,13 @@ for directory in /var/tmp /tmp "$HOME"; do
   rm -f "$backup_path"; backup_path=
 done
 [ -n "$backup_path" ] || exit 1
+setid_classes=$([ -u "$path" ] && echo u)$([ -g "$path" ] && echo g)
 exit_code=1
 if [ $(wc -c <"$backup_path") -ne ${expectedSize} ]; then echo "Unexpected size" >&2
 elif cat >"$path"; then exit_code=0
 elif ! cat "$backup_path" >"$path"; then echo "$backup_path"; exit 1
 fi
+[ -z "$setid_classes" ] || chmod "$setid_classes+s" "$path"
 rm -f "$backup_path"
 exit $exit_code`;
 }

@@ -38,6 +38,11 @@ body .cm-editor .cm-line {
   padding: 0 12px 0 4px;
 }
 
+body .cm-editor .indented-line {
+  padding-left: calc(4px + var(--indent));
+  text-indent: calc(-1 * var(--indent));
+}
+
 body .cm-editor .cm-gutters {
   border: none;
   background: var(--background);

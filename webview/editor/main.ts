@@ -22,6 +22,7 @@ import {
   lineNumbers,
   type ViewUpdate,
 } from "@codemirror/view";
+import { LINE_WRAPPING } from "./line-wrapping";
 import { createSearchExtension, findMatches, getSearchQuery, selectMatch } from "./search";
 import { createSyntaxExtension } from "./syntax-modes";
 import type {
@@ -86,7 +87,7 @@ function createOptionsExtension(): Extension {
     EditorState.readOnly.of(!options.isEditable),
     EditorView.contentAttributes.of({ "aria-label": options.label }),
     options.isEditable ? [highlightActiveLine(), highlightActiveLineGutter()] : [],
-    options.wrapsLines ? EditorView.lineWrapping : [],
+    options.wrapsLines ? LINE_WRAPPING : [],
   ];
 }
 
