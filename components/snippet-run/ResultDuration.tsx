@@ -11,7 +11,7 @@ const MAX_PRECISE_DURATION_SEC = 600;
 function DurationText({ durationMs }: { durationMs: number }) {
   const { t } = useTranslation();
   const { formatDuration, formatNumber } = useFormatters();
-  const durationSec = Math.max(0, durationMs) / 1000;
+  const durationSec = Math.max(TICK_INTERVAL_MS, durationMs) / 1000;
 
   return (
     <Text variant="monoCaption">

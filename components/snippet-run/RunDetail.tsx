@@ -10,6 +10,7 @@ import { CommandCard } from "~/components/snippets/CommandCard";
 import { ErrorNotice } from "~/components/ui/ErrorNotice";
 import { NavigationBar } from "~/components/ui/NavigationBar";
 import { useContentPadding } from "~/hooks/useContentPadding";
+import { useServices } from "~/hooks/useServices";
 import { describeRun } from "~/lib/snippets/describe-run";
 import type { Snippet } from "~/lib/snippets/snippet";
 import { filterResults, isRunActive, type ResultCategory } from "~/lib/snippets/snippet-run";
@@ -21,9 +22,11 @@ const FIXED_SCROLL_OFFSET = { disabled: true };
 /** One run: its command, its summary and a pane for each server. */
 export function RunDetail({ snapshot, snippet }: { snapshot: LiveSnapshot; snippet: Snippet }) {
   const { t } = useTranslation();
+  const { formatDateTime } = useServices().dateFormatter;
   const { run, outputs, saveError } = snapshot;
   const [category, setCategory] = useState<ResultCategory | null>(null);
   const isActive = isRunActive(run);
+  const subtitle = isActive ? describeRun(run, t) : formatDateTime(Date.parse(run.startedAt));
 
   const header = (
     <View className="gap-3">
@@ -37,7 +40,7 @@ export function RunDetail({ snapshot, snippet }: { snapshot: LiveSnapshot; snipp
 
   return (
     <>
-      <NavigationBar title={snippet.title} subtitle={describeRun(run, t)}>
+      <NavigationBar title={snippet.title} subtitle={subtitle}>
         {isActive && <StopButton runId={run.id} />}
       </NavigationBar>
       <View className="w-full max-w-[880px] flex-1 self-center">

@@ -37,7 +37,7 @@ export function RunSummary({ run, selectedCategory, onSelectCategory }: RunSumma
         onPress={() => onSelectCategory(isSelected ? null : category)}
         className={mergeClassNames(
           "grow gap-0.5 rounded-2xl border px-3 py-2.5",
-          counts.stopped > 0 ? "min-w-[40%]" : "min-w-[28%]",
+          counts.stopped > 0 ? "min-w-[45%]" : "min-w-[30%]",
           isSelected ? "border-primary/40 bg-primary/15" : "border-border bg-card"
         )}
       >

@@ -68,14 +68,11 @@ export const ServerPane = memo(function ServerPane({
             </View>
           )}
         </View>
-        {renderOutput()}
-        <ResultNote
-          key={server.id}
-          snippetId={snippetId}
-          server={server}
-          result={result}
-          output={output}
-        />
+        {/* The list recycles a pane, and the key resets its scroll offset and its open details. */}
+        <View key={server.id}>
+          {renderOutput()}
+          <ResultNote snippetId={snippetId} server={server} result={result} output={output} />
+        </View>
       </Card>
     </View>
   );

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CardFooterButton } from "./CardFooterButton";
@@ -8,7 +8,13 @@ import { Text } from "~/components/ui/Text";
 import { buildPastePreview } from "~/lib/terminal/paste-text";
 
 /** A command after a shell prompt. A long one is collapsed to its start. */
-export function CommandCard({ command, usesSudo }: { command: string; usesSudo: boolean }) {
+export const CommandCard = memo(function CommandCard({
+  command,
+  usesSudo,
+}: {
+  command: string;
+  usesSudo: boolean;
+}) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleText = isExpanded ? command : buildPastePreview(command);
@@ -33,4 +39,4 @@ export function CommandCard({ command, usesSudo }: { command: string; usesSudo: 
       )}
     </Card>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
 import { ServerStatusDot } from "~/components/servers/ServerStatusDot";
 import { CodeBlock } from "~/components/ui/CodeBlock";
 import { ListCard } from "~/components/ui/ListCard";
@@ -35,7 +36,14 @@ export function RunPlan({ snippet, servers }: { snippet: Snippet; servers: Serve
           {servers.length <= MAX_ROW_COUNT ? (
             servers.map(renderRow)
           ) : (
-            <Text className="px-4 py-3">{servers.map(({ name }) => name).join(", ")}</Text>
+            <ScrollView
+              nestedScrollEnabled
+              persistentScrollbar
+              indicatorStyle="white"
+              className="max-h-48"
+            >
+              <Text className="px-4 py-3">{servers.map(({ name }) => name).join(", ")}</Text>
+            </ScrollView>
           )}
         </ListCard>
       </Section>

@@ -14,7 +14,8 @@ export const DEMO_SNIPPETS: Record<string, Partial<SnippetSettings>> = {
     title: "Watch the load",
     command: [
       "for second in $(seq 60); do",
-      String.raw`  printf '\033[32m%s\033[0m ' "$(date +%T)"`,
+      "  now=$(date +%T)",
+      String.raw`  printf '\033[32m%s\033[0m ' $now`,
       "  cat /proc/loadavg; sleep 1",
       "done",
     ].join("\n"),

@@ -12,6 +12,10 @@ const STDERR_PREFIX = "▎";
 const MAX_LINE_LENGTH = 2_000;
 const LINE_PART_PATTERN = new RegExp(`[^]{1,${MAX_LINE_LENGTH}}`, "gu");
 
+const TAB_WIDTH = 8;
+const MAX_TABLE_WIDTH = 160;
+const COLUMN_GAP_PATTERN = /\S {2,}\S/;
+
 const MAX_PREVIEW_BYTES = 1_400;
 const MAX_PREVIEW_LINE_COUNT = 14;
 const PREVIEW_HEAD_LINE_COUNT = 3;
@@ -24,6 +28,15 @@ const SUDO_PASSWORD_PATTERN =
 function splitLongLine(ansiText: string): string[] {
   if (ansiText.length <= MAX_LINE_LENGTH) return [ansiText];
   return stripAnsi(ansiText).match(LINE_PART_PATTERN) ?? [""];
+}
+
+/** iOS and Android place tab stops by points, not by columns. */
+function expandTabs(ansiText: string): string {
+  const cells = ansiText.split("\t");
+  const paddedCells = cells
+    .slice(0, -1)
+    .map((cell) => cell + " ".repeat(TAB_WIDTH - (stripAnsi(cell).length % TAB_WIDTH)));
+  return paddedCells.join("") + cells.at(-1);
 }
 
 function markAsStderr(ansiText: string): string {
@@ -41,7 +54,7 @@ function splitLines(segments: OutputSegment[]): string[] {
       .flatMap((line) => {
         const style = activeStyles[stream];
         activeStyles[stream] = getActiveStyle(style + line);
-        return splitLongLine(style + applyCarriageReturns(line));
+        return splitLongLine(style + expandTabs(applyCarriageReturns(line)));
       });
     return stream === "stderr" ? lines.map(markAsStderr) : lines;
   });
@@ -53,6 +66,13 @@ export function buildOutputLines(output: RunOutput, marker: string): LogLine[] {
   return [...splitLines(output.head), ...markerLines, ...splitLines(output.tail)].map(
     (ansiText) => ({ ansiText, text: stripAnsi(ansiText), timestamp: null, omittedLength: 0 })
   );
+}
+
+/** Returns true for aligned columns, as from `df`, which wrapping would make unreadable. */
+function hasTableLayout(ansiLines: string[]): boolean {
+  const lines = ansiLines.map(stripAnsi);
+  const rowCount = lines.filter((line) => COLUMN_GAP_PATTERN.test(line)).length;
+  return rowCount > 1 && lines.every(({ length }) => length <= MAX_TABLE_WIDTH);
 }
 
 /** Returns a short output in full, and the first and last lines of a long one. */
@@ -67,7 +87,8 @@ export function buildOutputPreview(output: RunOutput, marker: string) {
     MARKER_STYLE + (output.omittedByteCount > 0 ? marker : "…"),
     ...tailLines.slice(-PREVIEW_TAIL_LINE_COUNT),
   ];
-  return { ansiText: (isComplete ? headLines : edgeLines).join(`${RESET_STYLE}\n`), isComplete };
+  const lines = isComplete ? headLines : edgeLines;
+  return { ansiText: lines.join(`${RESET_STYLE}\n`), isComplete, isTable: hasTableLayout(lines) };
 }
 
 function joinSegments(segments: OutputSegment[]): string {

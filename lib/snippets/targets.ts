@@ -1,5 +1,5 @@
 import type { Snippet } from "./snippet";
-import type { SnippetRun } from "./snippet-run";
+import { getRunCategory, type SnippetRun } from "./snippet-run";
 
 /** Removes `serverIds` from the selection when it holds all of them, and adds them otherwise. */
 export function toggleServerIds(selectedIds: Set<string>, serverIds: string[]): Set<string> {
@@ -13,14 +13,16 @@ function hasSameCommand(snippet: Snippet, run: SnippetRun): boolean {
   return snippet.command === run.command && snippet.usesSudo === run.usesSudo;
 }
 
-/** `previousRun` is the run that the user repeats. Its command can differ from the snippet's. */
+/** `previousRun` is the run that the user repeats. It can have another command, or still be running. */
 export function needsRunConfirmation(
   snippet: Snippet,
   serverIds: string[],
   previousRun?: SnippetRun
 ): boolean {
   if (snippet.confirm || serverIds.length > 1) return true;
-  return previousRun !== undefined && !hasSameCommand(snippet, previousRun);
+  if (!previousRun) return false;
+
+  return !hasSameCommand(snippet, previousRun) || getRunCategory(previousRun) === "unknown";
 }
 
 /** Returns true when starting `snippet` on `serverIds` would duplicate `run`. */
