@@ -2,7 +2,8 @@ import { createStore } from "zustand/vanilla";
 import type { ServerStore } from "./server-store";
 import type { AppError } from "~/lib/errors/app-error";
 import type { UsageLevel } from "~/lib/metrics/usage-level";
-import { getStoredStatus, type ServerCheck } from "~/lib/servers/server-state";
+import type { ServerCheck } from "~/lib/servers/server-state";
+import { getStatusChanges, isBlockingStatus } from "~/lib/servers/stored-status";
 
 /** An unchanged result is recorded at most this often, so that a sample re-renders only its card. */
 const CHECK_REFRESH_INTERVAL_MS = 45_000;
@@ -24,19 +25,16 @@ function isRedundantCheck(previous: ServerCheck | undefined, current: ServerChec
 }
 
 export function createCheckStore(serverStore: ServerStore) {
-  function storeStatus(serverId: string, error: AppError | null): void {
-    const { getServer, updateServer } = serverStore.getState();
-    const previousStatus = getServer(serverId).status;
-    const status = getStoredStatus(error);
-    // Only accepting the new key, or a login with the trusted one, ends a mismatch.
-    const isMismatchUnresolved =
-      previousStatus === "hostKeyMismatch" && (status === "offline" || status === "unknown");
-    if (status === previousStatus || isMismatchUnresolved) return;
+  function storeStatus(serverId: string, check: ServerCheck, previousCheck?: ServerCheck): void {
+    const { getServer, updateServer, updateServerDeferred } = serverStore.getState();
+    const server = getServer(serverId);
+    const changes = getStatusChanges(server, check, previousCheck);
+    if (!changes) return;
 
-    updateServer(
-      serverId,
-      status === "online" ? { status, lastSeenAt: new Date().toISOString() } : { status }
-    );
+    // Saving writes the whole list, so only a change that blocks or unblocks logins is saved at once.
+    const affectsLogins = isBlockingStatus(server.status) || isBlockingStatus(changes.status);
+    if (affectsLogins) updateServer(serverId, changes);
+    else updateServerDeferred(serverId, changes);
   }
 
   return createStore<CheckState>((set, get) => ({
@@ -49,7 +47,7 @@ export function createCheckStore(serverStore: ServerStore) {
         error,
         usageLevel: usageLevel ?? previousCheck?.usageLevel ?? "normal",
       };
-      storeStatus(serverId, error);
+      storeStatus(serverId, check, previousCheck);
       if (!isRedundantCheck(previousCheck, check))
         set({ checks: { ...get().checks, [serverId]: check } });
     },

@@ -17,6 +17,9 @@ interface ServerStoreState {
   addServers(servers: Server[]): void;
   updateServer(serverId: string, changes: Partial<Server>): void;
   updateServers(serverIds: string[], changes: Partial<Server>): void;
+  /** For a change that may be lost if the app is killed. The next save or `flushChanges` stores it. */
+  updateServerDeferred(serverId: string, changes: Partial<Server>): void;
+  flushChanges(): void;
   removeServer(serverId: string): void;
 }
 
@@ -29,8 +32,11 @@ function indexServers(servers: Server[]) {
 /** The saved server records. Use `serverActions` for a change that affects secrets or connections. */
 export function createServerStore(storage: DocumentStorage) {
   return createStore<ServerStoreState>((set, get) => {
+    let hasDeferredChanges = false;
+
     function saveServers(servers: Server[]): void {
       storage.saveDocument(DOCUMENT_KEY, servers);
+      hasDeferredChanges = false;
       set(indexServers(servers));
     }
 
@@ -57,6 +63,19 @@ export function createServerStore(storage: DocumentStorage) {
         saveServers(changes.name === undefined ? servers : sortServersByName(servers));
       },
 
+      updateServerDeferred(serverId, changes) {
+        const previousServer = get().getServer(serverId);
+        const server = { ...previousServer, ...changes };
+        const servers = [...get().servers];
+        servers[servers.indexOf(previousServer)] = server;
+        hasDeferredChanges = true;
+        set({ servers, serversById: new Map(get().serversById).set(serverId, server) });
+      },
+
+      flushChanges() {
+        if (hasDeferredChanges) saveServers(get().servers);
+      },
+
       removeServer(serverId) {
         saveServers(get().servers.filter((server) => server.id !== serverId));
       },
@@ -69,6 +88,8 @@ export function subscribeToServerDeletion(
   listener: (serverId: string) => void
 ): Unsubscribe {
   return serverStore.subscribe(({ serversById }, previousState) => {
+    if (serversById.size >= previousState.serversById.size) return;
+
     previousState.servers
       .filter(({ id }) => !serversById.has(id))
       .forEach(({ id }) => listener(id));

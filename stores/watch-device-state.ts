@@ -13,6 +13,7 @@ export function watchDeviceState(services: CoreServices): void {
     appStatusStore.setState(changes);
     // The OS can end a socket in the background, or on a network change, without any event.
     if (appStatusStore.getState().isForeground) void connectionPool.probeAllServers();
+    else services.serverStore.getState().flushChanges();
   }
 
   updatePolling();

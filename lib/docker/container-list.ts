@@ -43,10 +43,17 @@ function matchesFilter(container: Container, { isRunningOnly, query }: Container
 
 /** Returns the Compose projects by name, and then the other containers. */
 function groupContainers(containers: Container[]): ContainerGroup[] {
-  const projects = new Set(containers.flatMap(({ composeProject }) => composeProject ?? []));
-  return [...[...projects].sort(compareNames), null].map((composeProject) => ({
+  const membersByProject = new Map<string | null, Container[]>();
+  for (const container of containers) {
+    const members = membersByProject.get(container.composeProject) ?? [];
+    members.push(container);
+    membersByProject.set(container.composeProject, members);
+  }
+
+  const projects = [...membersByProject.keys()].filter((project) => project !== null);
+  return [...projects.sort(compareNames), null].map((composeProject) => ({
     composeProject,
-    containers: containers.filter((container) => container.composeProject === composeProject),
+    containers: membersByProject.get(composeProject) ?? [],
   }));
 }
 

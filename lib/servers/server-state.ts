@@ -55,29 +55,10 @@ export function isResolvedByPrompt(error: unknown): boolean {
   );
 }
 
-function getErrorState(error: AppError | null): ServerState {
+export function getErrorState(error: AppError | null): ServerState {
   if (!error) return "online";
   if (METRICS_ERROR_CODES.includes(error.code)) return "metricsUnavailable";
   return BLOCKED_STATES[error.code] ?? "offline";
-}
-
-/** Returns the status to store after a login or a poll that ended with `error`. */
-export function getStoredStatus(error: AppError | null): Server["status"] {
-  // A jump host's rejected login or changed key must not block the servers behind it for good.
-  if (error?.options.jumpHost) return "offline";
-
-  const state = getErrorState(error);
-  switch (state) {
-    case "online":
-    case "offline":
-    case "authFailed":
-    case "hostKeyMismatch":
-      return state;
-    case "metricsUnavailable":
-      return "online";
-    default:
-      return "unknown";
-  }
 }
 
 export function getServerState(
