@@ -10,6 +10,8 @@ import { AnimatedView } from "./AnimatedView";
 import { mergeClassNames } from "./merge-class-names";
 
 const PULSE_DURATION_MS = 800;
+/** A skeleton that is mounted off screen can wait indefinitely, so its animation must end. */
+const FADE_COUNT = 14;
 const MIN_OPACITY = 0.45;
 
 /** A pulsing block that `className` sizes like the content it stands for. */
@@ -18,7 +20,9 @@ export function Skeleton({ className }: { className: string }) {
   const style = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(MIN_OPACITY, { duration: PULSE_DURATION_MS }), -1, true));
+    opacity.set(
+      withRepeat(withTiming(MIN_OPACITY, { duration: PULSE_DURATION_MS }), FADE_COUNT, true)
+    );
     return () => cancelAnimation(opacity);
   }, [opacity]);
 
