@@ -12,6 +12,9 @@ export function ContainerListSkeleton() {
       <View className="h-11 flex-row items-center gap-2">
         <Skeleton className="h-[34px] w-16 rounded-full" />
         <Skeleton className="h-[34px] w-24 rounded-full" />
+        <View className="flex-1" />
+        <Skeleton className="h-10 w-10 rounded-full" />
+        <Skeleton className="h-10 w-10 rounded-full" />
       </View>
       <ListCard>
         {Array.from({ length: ROW_COUNT }, (_, index) => (

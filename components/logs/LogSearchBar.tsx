@@ -21,7 +21,7 @@ export function LogSearchBar({ navigation, onClose }: LogSearchBarProps) {
   const counts = position > 0 ? [position, matchIndexes.length] : [matchIndexes.length];
 
   return (
-    <View className="flex-row items-center pb-1 pl-4 pr-1.5">
+    <View className="flex-row items-center pb-2 pl-4 pr-1.5">
       <SearchField
         label={t("logs.search")}
         value={query}

@@ -3,6 +3,7 @@ import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { LogEndedBar } from "./LogEndedBar";
 import { LogOptionsBar } from "./LogOptionsBar";
 import { LogPane } from "./LogPane";
 import { LogSearchBar } from "./LogSearchBar";
@@ -15,7 +16,6 @@ import { EmptyState } from "~/components/ui/EmptyState";
 import { ErrorNotice } from "~/components/ui/ErrorNotice";
 import { IconButton } from "~/components/ui/IconButton";
 import { NavigationBar } from "~/components/ui/NavigationBar";
-import { Notice } from "~/components/ui/Notice";
 import { Spinner } from "~/components/ui/Spinner";
 import { useLogNavigation } from "~/hooks/useLogNavigation";
 import { useLogStore } from "~/hooks/useLogStore";
@@ -66,16 +66,6 @@ export function LogViewer({ server, title, source }: LogViewerProps) {
     return <EmptyState icon={ScrollText} title={t("logs.empty.title")} message={message} />;
   }
 
-  const retryButton = (
-    <Button
-      variant="outline"
-      size="small"
-      label={t("common.retry")}
-      className="mt-3 self-start"
-      onPress={reloadLines}
-    />
-  );
-
   return (
     <>
       <NavigationBar title={title} subtitle={`${t("logs.title")} · ${server.name}`}>
@@ -101,16 +91,18 @@ export function LogViewer({ server, title, source }: LogViewerProps) {
       )}
       {hasLines && error && (
         <View className="px-4 pb-3">
-          <ErrorNotice error={error}>{retryButton}</ErrorNotice>
+          <ErrorNotice error={error}>
+            <Button
+              variant="outline"
+              size="small"
+              label={t("common.retry")}
+              className="mt-3 self-start"
+              onPress={reloadLines}
+            />
+          </ErrorNotice>
         </View>
       )}
-      {status === "ended" && (
-        <View className="px-4 pb-3">
-          <Notice tone="info" title={t("logs.ended.title")} message={t("logs.ended.message")}>
-            {retryButton}
-          </Notice>
-        </View>
-      )}
+      {status === "ended" && <LogEndedBar onRetry={reloadLines} />}
       <View className="flex-1 border-t border-border bg-chrome">{renderContent()}</View>
     </>
   );
