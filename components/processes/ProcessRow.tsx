@@ -35,15 +35,15 @@ export function ProcessRow({ process, order, isStale, isBusy, onPress }: Process
       onPress={onPress}
     >
       <View className="flex-1">
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={2}>
           {name}
+          <Text variant="caption">{` · ${user}`}</Text>
           {hasUnusualState && (
             <Text
               variant="caption"
               color="warning"
-            >{`  ${t(`processes.states.${stateName}`)}`}</Text>
+            >{` · ${t(`processes.states.${stateName}`)}`}</Text>
           )}
-          <Text variant="caption">{`  ${user}`}</Text>
         </Text>
         <Text variant="monoCaption" numberOfLines={1}>
           {commandLine || `[${name}]`}

@@ -1,5 +1,9 @@
+import { runCleanups } from "~/test/cleanup";
 import { openFromOverview } from "~/test/e2e/open-from-overview";
 import { test } from "~/test/e2e/preview-app";
+import { routeThroughProxy } from "~/test/e2e/route-through-proxy";
+
+test.afterEach(runCleanups);
 
 test("findings", async ({ app, t }) => {
   await app.openPath();
@@ -47,6 +51,19 @@ test("processes", async ({ app, page, t }) => {
   await app.pressControl(t("metrics.memory"), "radio");
   await page.context().setOffline(true);
   await app.saveScreenshot("processes-stale");
+});
+
+test("unreachable process list", async ({ app, t }) => {
+  await app.openPath();
+  const proxy = await routeThroughProxy(app, "pi-hole");
+  await app.pressControl(/pi-hole/);
+  await app.getText(t("health.summary.healthy")).waitFor();
+  proxy.stallConnections();
+  await app.pressControl(t("processes.title"));
+  await app.saveScreenshot("processes-skeleton");
+  proxy.cutConnections();
+  await app.getText(t("common.details")).waitFor();
+  await app.saveScreenshot("processes-error");
 });
 
 test("services", async ({ app, t }) => {

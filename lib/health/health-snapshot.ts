@@ -1,4 +1,5 @@
 import { parseReadOnlyMounts } from "./parse-mounts";
+import { BOOT_ID_COMMAND, TIMEOUT_FUNCTION } from "./script-fragments";
 import type { BootCounters } from "./visit-tracker";
 import { parseSampleDisks } from "~/lib/metrics/metric-sample";
 import { parseUptimeSec } from "~/lib/metrics/parse-system";
@@ -6,15 +7,10 @@ import { buildSectionedScript, parseSections } from "~/lib/ssh/script-sections";
 import { parseUnits } from "~/lib/systemd/parse-units";
 import { FAILED_UNITS_COMMAND, SYSTEMD_TEST } from "~/lib/systemd/systemd-commands";
 
-/** A dead network mount hangs `df`, and a stalled D-Bus hangs `systemctl`. */
-const PREAMBLE = `exec 2>/dev/null
-run_with_timeout() { if command -v timeout >/dev/null; then timeout -s KILL 2 "$@"; else "$@"; fi; }`;
-
 const PRESSURE_PATTERN = /^some avg10=\S+ avg60=([\d.]+) avg300=([\d.]+)/m;
 
-export const BOOT_ID_COMMAND = "cat /proc/sys/kernel/random/boot_id";
-
-export const HEALTH_SCRIPT = `${PREAMBLE}\n${buildSectionedScript({
+/** A dead network mount hangs `df`, and a stalled D-Bus hangs `systemctl`. */
+export const HEALTH_SCRIPT = `exec 2>/dev/null\n${TIMEOUT_FUNCTION}\n${buildSectionedScript({
   bootId: BOOT_ID_COMMAND,
   uptime: "cat /proc/uptime",
   oomKills: "grep '^oom_kill ' /proc/vmstat",

@@ -1,4 +1,4 @@
-import { BOOT_ID_COMMAND } from "~/lib/health/health-snapshot";
+import { BOOT_ID_COMMAND, TIMEOUT_FUNCTION } from "~/lib/health/script-fragments";
 import { buildSectionedScript } from "~/lib/ssh/script-sections";
 
 const MAX_COMMAND_LINE_BYTES = 2000;
@@ -9,7 +9,8 @@ const STAT_COMMAND = `grep -aH '' [0-9]*/stat | awk -F')' '{
   else print substr($0, 1, length($0) - length($NF)), field[1], field[2], field[12], field[13], field[20]
 }'`;
 
-const COMMAND_LINE_COMMAND = `grep -aH '' [0-9]*/cmdline | tr '\\000' ' ' | awk -F: '{
+/** Reading `cmdline` blocks while its process is stuck with its memory map locked. */
+const COMMAND_LINE_COMMAND = `run_with_timeout grep -aH '' [0-9]*/cmdline | tr '\\000' ' ' | awk -F: '{
   if (size[$1] < ${MAX_COMMAND_LINE_BYTES}) print substr($0, 1, ${MAX_COMMAND_LINE_BYTES})
   size[$1] += length($0) - length($1)
 }'`;
@@ -35,5 +36,5 @@ export function buildProcessScript(includesBaseline: boolean): string {
     bootId: BOOT_ID_COMMAND,
     shellPid: "echo $$",
   });
-  return `cd /proc/ || exit\nexec 2>/dev/null\n${script}`;
+  return `cd /proc/ || exit\nexec 2>/dev/null\n${TIMEOUT_FUNCTION}\n${script}`;
 }

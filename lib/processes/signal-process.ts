@@ -2,7 +2,7 @@ import type { ProcessIdentity } from "./parse-processes";
 import type { CommandRunner } from "~/lib/commands/command-runner";
 import { runWithSudoFallback } from "~/lib/commands/run-with-sudo-fallback";
 import { AppError } from "~/lib/errors/app-error";
-import { BOOT_ID_COMMAND } from "~/lib/health/health-snapshot";
+import { BOOT_ID_COMMAND } from "~/lib/health/script-fragments";
 import { quoteShellArgument } from "~/lib/ssh/shell-quote";
 
 export type ProcessSignal = "TERM" | "KILL";
@@ -31,5 +31,6 @@ export async function signalProcess(
   const command = buildSignalCommand(identity, signal);
   const { exitCode, stderr } = await runWithSudoFallback(commandRunner, serverId, command);
   if (stderr.includes("No such process")) throw new AppError("processNotFound", stderr);
-  if (exitCode ?? stderr) throw new AppError("signalFailed", stderr);
+  const hasFailed = exitCode === null ? stderr !== "" : exitCode !== 0;
+  if (hasFailed) throw new AppError("signalFailed", stderr);
 }

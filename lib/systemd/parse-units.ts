@@ -1,6 +1,6 @@
 import { getUnitState, type Unit } from "./unit";
 
-/** Some versions print a bullet before a failed unit in spite of `--plain`. */
+/** Old versions keep the bullet column in spite of `--plain`. */
 const UNIT_ROW_PATTERN = /^[ *●×○]*(\S+\.[a-z]+) +([a-z-]+) +([a-z-]+) +([a-z-]+)/;
 /** The pattern excludes templates, aliases, and static and masked units. */
 const UNIT_FILE_PATTERN = /^(\S*[^@\s]\.service) +(?:enabled|disabled|generated)\b/gm;

@@ -21,7 +21,8 @@ interface SystemdClientDependencies {
 
 /** Without an exit status, systemctl's message decides. */
 function getCheckedStdout({ stdout, stderr, exitCode }: ScriptResult): string {
-  if (exitCode ?? /failed/i.test(stderr)) throw new AppError("systemdFailed", stderr || stdout);
+  const hasFailed = exitCode === null ? /failed/i.test(stderr) : exitCode !== 0;
+  if (hasFailed) throw new AppError("systemdFailed", stderr || stdout);
   return stdout;
 }
 

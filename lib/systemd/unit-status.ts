@@ -57,7 +57,7 @@ export function parseUnitStatus(output: string) {
 
   return {
     state,
-    stateDetail: `${ActiveState} (${SubState})`,
+    stateDetail: ActiveState === SubState ? ActiveState : `${ActiveState} (${SubState})`,
     stateAgeMs: calculateAgeMs(changedAt, properties.CurrentTime),
     description: properties.Description ?? "",
     failure: formatFailure(properties),

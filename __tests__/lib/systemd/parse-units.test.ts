@@ -16,7 +16,7 @@ To show all installed unit files use 'systemctl list-unit-files'.`;
   ]);
 });
 
-it.each(["●", "*"])("accepts the bullet %s", (bullet) => {
+it.each(["●", "*", " "])("accepts the bullet column %j", (bullet) => {
   const output = `  UNIT           LOAD   ACTIVE SUB    DESCRIPTION\n${bullet} a\\x2db.service loaded failed failed Backup`;
 
   expect(parseUnits(output)).toEqual([
