@@ -56,7 +56,9 @@ export function decodeTextFile(bytes: Uint8Array): TextFile {
 export function encodeDraft(file: TextFile, draft: string): Uint8Array {
   if (!file.isValidUtf8) throw new RangeError("file.isValidUtf8 must be true");
 
-  const lacksFinalNewline = file.text.endsWith("\n") && draft !== "" && !draft.endsWith("\n");
+  // A new file gets one too: cron ignores a file whose last line has no newline.
+  const requiresFinalNewline = file.text === "" || file.text.endsWith("\n");
+  const lacksFinalNewline = requiresFinalNewline && draft !== "" && !draft.endsWith("\n");
   const content = (lacksFinalNewline ? `${draft}\n` : draft).replaceAll("\n", file.lineEnding);
   const bytes = encodeUtf8(file.hasByteOrderMark ? BYTE_ORDER_MARK + content : content);
   if (bytes.length <= MAX_TEXT_FILE_BYTES) return bytes;

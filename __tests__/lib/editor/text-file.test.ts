@@ -34,6 +34,10 @@ it.each([
   expect(saveDraft(content, (text) => `${text}b`)).toBe(expectedContent);
 });
 
+it("ends a new file with a newline", () => {
+  expect(saveDraft("", () => "a")).toBe("a\n");
+});
+
 it("refuses to encode a file that is not valid UTF-8", () => {
   const file = decodeTextFile(Buffer.from("caf\xe9", "latin1"));
 
