@@ -1,23 +1,14 @@
 import { joinPath } from "./remote-path";
 import { hasErrorCode } from "~/lib/errors/app-error";
 import type { RemoteAttributes, RemoteEntry, SftpSession } from "~/lib/ssh/sftp-session";
+import { buildSortKey } from "~/lib/text/sort-key";
 
 export interface DirectoryEntry extends RemoteEntry {
   path: string;
-  /** Orders names under `<`: without case or accents, and with numbers by value. */
   sortKey: string;
   /** The attributes after links are followed. Null when a link's target cannot be reached. */
   target: RemoteAttributes | null;
   link: { targetPath: string; isBroken: boolean } | null;
-}
-
-const NUMBER_WIDTH = 20;
-
-/** `Intl.Collator` would call into the platform for each comparison on Hermes. */
-function buildSortKey(name: string): string {
-  const isAscii = /^[ -~]*$/.test(name);
-  const baseLetters = isAscii ? name : name.normalize("NFD").replace(/[\u0300-\u036f]/g, "");
-  return baseLetters.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, "0"));
 }
 
 export function createDirectoryEntry(directoryPath: string, entry: RemoteEntry): DirectoryEntry {

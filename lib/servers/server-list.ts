@@ -1,14 +1,13 @@
 import { formatLogin, type Server } from "./server";
 import { getServerState, type ServerCheck } from "./server-state";
 import { matchesQuery } from "~/lib/text/match-query";
+import { sortByName } from "~/lib/text/sort-key";
 
 export const SERVER_SORT_ORDERS = ["name", "urgency"] as const;
 
 type ServerChecks = Partial<Record<string, ServerCheck>>;
 
 const URGENCY = { normal: 0, warning: 1, critical: 2, unreachable: 3, hostKeyMismatch: 4 };
-
-const nameCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: "base" });
 
 function calculateUrgency(server: Server, checks: ServerChecks, currentTime: number): number {
   const check = checks[server.id];
@@ -26,7 +25,7 @@ function calculateUrgency(server: Server, checks: ServerChecks, currentTime: num
 }
 
 export function sortServersByName(servers: Server[]): Server[] {
-  return [...servers].sort((first, second) => nameCollator.compare(first.name, second.name));
+  return sortByName(servers, (server) => server.name);
 }
 
 /** Uses each server's last result, however old, so that cards do not move when a result expires. */
@@ -43,7 +42,7 @@ export function filterServers(servers: Server[], query: string, tag: string | nu
 }
 
 export function listTags(servers: Server[]): string[] {
-  return [...new Set(servers.flatMap((server) => server.tags))].sort(nameCollator.compare);
+  return sortByName([...new Set(servers.flatMap((server) => server.tags))], (tag) => tag);
 }
 
 export function summarizeServers(servers: Server[], checks: ServerChecks, currentTime: number) {

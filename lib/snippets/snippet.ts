@@ -1,12 +1,11 @@
 import { z } from "zod";
 import { sanitizePastedText } from "~/lib/terminal/paste-text";
 import { matchesQuery } from "~/lib/text/match-query";
+import { sortByName } from "~/lib/text/sort-key";
 import { reportAs } from "~/lib/validation/fields";
 
 const MAX_TITLE_LENGTH = 100;
 const MAX_COMMAND_LENGTH = 10_000;
-
-const titleCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: "base" });
 
 /** The stored form of a snippet. */
 export const snippetSchema = z.object({
@@ -46,7 +45,7 @@ export const DEFAULT_SNIPPET_SETTINGS: SnippetSettings = {
 };
 
 export function sortSnippets(snippets: Snippet[]): Snippet[] {
-  return [...snippets].sort((first, second) => titleCollator.compare(first.title, second.title));
+  return sortByName(snippets, (snippet) => snippet.title);
 }
 
 export function filterSnippets(snippets: Snippet[], query: string): Snippet[] {
