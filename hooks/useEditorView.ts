@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { useAppStatus } from "./useAppStatus";
+import { useHasOpenSheet } from "./useHasOpenSheet";
 import { useServices } from "./useServices";
 import { getBaseName } from "~/lib/files/remote-path";
 import { createEditorView, type EditorView } from "~/stores/editor-view";
@@ -10,6 +11,7 @@ import type { FileEditor } from "~/stores/file-editor";
 export function useEditorView(editor: FileEditor): EditorView {
   const [view] = useState(() => createEditorView(editor));
   const { isLocked } = useAppStatus();
+  const hasOpenSheet = useHasOpenSheet();
   const wrapsLines = useStore(useServices().filePreferenceStore, (state) => state.wrapsLines);
   const loadCount = useStore(view.pageStore, (state) => state.loadCount);
   const isEditing = useStore(editor.store, (state) => state.isEditing);
@@ -27,6 +29,10 @@ export function useEditorView(editor: FileEditor): EditorView {
   useEffect(() => {
     if (isEditing) view.runCommand("focus");
   }, [isEditing, view]);
+
+  useEffect(() => {
+    if (hasOpenSheet) view.runCommand("blur");
+  }, [hasOpenSheet, view]);
 
   return view;
 }

@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useAppStatus } from "./useAppStatus";
+import { useHasOpenSheet } from "./useHasOpenSheet";
 import { useScreenAwake } from "./useScreenAwake";
 import { useSettings } from "./useSettings";
 import type { TerminalSession } from "~/stores/terminal-session";
@@ -16,6 +17,7 @@ export function useTerminalView(session: TerminalSession): TerminalView {
   const [focusedSessions] = useState(() => new WeakSet<TerminalSession>());
 
   const { isForeground, isLocked } = useAppStatus();
+  const hasOpenSheet = useHasOpenSheet();
   const isVisible = useIsFocused() && isForeground && !isLocked;
   const loadCount = useStore(view.pageStore, (state) => state.loadCount);
   const isOpen = useStore(session.statusStore, ({ state }) => state === "open");
@@ -35,12 +37,16 @@ export function useTerminalView(session: TerminalSession): TerminalView {
       view.postMessage({ type: "configure", fontSize: settings.fontSize, inputLabel });
   }, [inputLabel, isAttached, loadCount, settings.fontSize, view]);
 
+  useEffect(() => {
+    if (hasOpenSheet) view.hideKeyboard();
+  }, [hasOpenSheet, view]);
+
   // The keyboard covers the tab bar, so it opens by itself only once for each session.
   useEffect(() => {
-    if (!isAttached || !isOpen || focusedSessions.has(session)) return;
+    if (!isAttached || !isOpen || hasOpenSheet || focusedSessions.has(session)) return;
     focusedSessions.add(session);
     view.showKeyboard();
-  }, [focusedSessions, isAttached, isOpen, session, view]);
+  }, [focusedSessions, hasOpenSheet, isAttached, isOpen, session, view]);
 
   return view;
 }

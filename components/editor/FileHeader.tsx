@@ -12,21 +12,19 @@ import { NavigationBar } from "~/components/ui/NavigationBar";
 import { useServer } from "~/hooks/useServers";
 import { formatName } from "~/lib/files/file-name";
 import { getBaseName, getParentPath } from "~/lib/files/remote-path";
-import type { EditorView } from "~/stores/editor-view";
 import { type FileEditor, hasUnsavedEdits } from "~/stores/file-editor";
 import type { FilePresentation } from "~/stores/open-file-store";
 
 interface FileHeaderProps {
   editor: FileEditor;
-  view: EditorView;
   presentation: FilePresentation;
   onSearch(): void;
 }
 
-export function FileHeader({ editor, view, presentation, onSearch }: FileHeaderProps) {
+export function FileHeader({ editor, presentation, onSearch }: FileHeaderProps) {
   const { t } = useTranslation();
   const server = useServer(editor.serverId);
-  const { closeFile, reviewChanges, showFileMenu } = useFileActions(editor, view);
+  const { closeFile, reviewChanges, showFileMenu } = useFileActions(editor);
   const hasEdits = useStore(editor.store, hasUnsavedEdits);
   const [file, isEditing, isBusy, usesSudo] = useStore(
     editor.store,

@@ -33,7 +33,7 @@ export function FileView({
 
   return (
     <>
-      <FileHeader editor={editor} view={view} presentation={presentation} onSearch={startSearch} />
+      <FileHeader editor={editor} presentation={presentation} onSearch={startSearch} />
       {isSearching && <EditorSearchBar view={view} onClose={() => setIsSearching(false)} />}
       {isLoaded ? (
         <>

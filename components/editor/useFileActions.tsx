@@ -12,10 +12,9 @@ import { useOverlays } from "~/hooks/useOverlays";
 import { useServices } from "~/hooks/useServices";
 import { formatName } from "~/lib/files/file-name";
 import { getBaseName } from "~/lib/files/remote-path";
-import type { EditorView } from "~/stores/editor-view";
 import { type FileEditor, hasUnsavedEdits, type SaveSource } from "~/stores/file-editor";
 
-export function useFileActions(editor: FileEditor, view: EditorView) {
+export function useFileActions(editor: FileEditor) {
   const { t } = useTranslation();
   const { showMenu, showSheet } = useOverlays();
   const { filePreferenceStore, openFileStore, transferActions } = useServices();
@@ -23,7 +22,6 @@ export function useFileActions(editor: FileEditor, view: EditorView) {
   const runAfterConfirmation = useDraftGuard();
 
   function reviewChanges(source: SaveSource): void {
-    view.runCommand("blur");
     void editor.reviewChanges(source);
     showSheet((closeSheet) => <SaveSheet editor={editor} source={source} onClose={closeSheet} />);
   }
@@ -67,7 +65,6 @@ export function useFileActions(editor: FileEditor, view: EditorView) {
       },
     ];
 
-    view.runCommand("blur");
     showMenu({
       title: formatName(getBaseName(editor.path)),
       subtitle: formatName(editor.path),

@@ -17,7 +17,6 @@ export function InsertSnippetButton({ view }: { view: TerminalView }) {
   }
 
   function showSnippetPicker(): void {
-    view.hideKeyboard();
     showSheet((closeSheet) => <SnippetPicker onSelect={insertSnippet} onClose={closeSheet} />);
   }
 

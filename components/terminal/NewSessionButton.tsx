@@ -1,6 +1,5 @@
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
-import { KeyboardController } from "react-native-keyboard-controller";
 import { ServerPicker } from "~/components/servers/ServerPicker";
 import { IconButton } from "~/components/ui/IconButton";
 import { SheetTitle } from "~/components/ui/overlays/SheetTitle";
@@ -15,7 +14,6 @@ export function NewSessionButton() {
   const servers = useServers();
 
   function showServerPicker(): void {
-    void KeyboardController.dismiss();
     showSheet((closeSheet) => (
       <>
         <SheetTitle title={t("terminal.newSession")} />

@@ -21,7 +21,6 @@ export function TerminalMenuButton({
   const { name, server, cols, rows, closeSession } = useTerminalSession(session);
 
   function showTerminalMenu(): void {
-    view.hideKeyboard();
     showMenu({
       title: name,
       subtitle: server && `${formatLogin(server)} · ${cols}×${rows}`,

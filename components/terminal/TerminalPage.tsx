@@ -15,12 +15,11 @@ export function TerminalPage({ view }: { view: TerminalView }) {
   const { confirmAction, runAction } = useOverlays();
   const { updateSettings } = useSettings();
   const { WebView } = useServices().adapters;
-  const { setWebView, handleMessage, hideKeyboard, showKeyboard } = view;
+  const { setWebView, handleMessage, showKeyboard } = view;
   const copyText = useCopyText();
   const saveFontSize = (fontSize: number) => runAction(() => updateSettings({ fontSize }));
 
   async function confirmPaste(text: string): Promise<boolean> {
-    hideKeyboard();
     const isConfirmed = await confirmAction({
       icon: ClipboardPaste,
       title: t("terminal.paste.title"),

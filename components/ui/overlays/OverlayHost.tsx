@@ -7,6 +7,7 @@ import { Toast, type ToastMessage } from "./Toast";
 import { createOverlays } from "./create-overlays";
 import { createSheetStore } from "./sheet-store";
 import { useErrorText } from "~/hooks/useErrorText";
+import { OpenSheetContext } from "~/hooks/useHasOpenSheet";
 import { useIsInert } from "~/hooks/useIsInert";
 import { OverlaysContext } from "~/hooks/useOverlays";
 
@@ -19,6 +20,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<ToastMessage | null>(null);
   const closeToast = useCallback(() => setToast(null), []);
   const topSheet = sheets.findLast((sheet) => !sheet.isClosing);
+  const hasOpenSheet = topSheet !== undefined;
 
   const overlays = useMemo(
     () =>
@@ -36,8 +38,8 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   return (
     <OverlaysContext value={overlays}>
       <View className="flex-1 overflow-hidden">
-        <View collapsable={false} className="flex-1" aria-hidden={topSheet !== undefined}>
-          {children}
+        <View collapsable={false} className="flex-1" aria-hidden={hasOpenSheet}>
+          <OpenSheetContext value={hasOpenSheet}>{children}</OpenSheetContext>
         </View>
         {sheets.map((sheet) => (
           <Sheet
