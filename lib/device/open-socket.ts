@@ -46,9 +46,11 @@ export function openSocket(host: string, port: number): Promise<Duplex> {
       { host, port, connectTimeout: SSH_TIMEOUT_MS },
       () => {
         socket.setNoDelay(true);
-        resolve(wrapSocket(socket));
+        resolve(stream);
       }
     );
-    socket.once("error", reject);
+    // Android starts to read before it reports "connect", so the server's version can come first.
+    const stream = wrapSocket(socket);
+    stream.once("error", reject);
   });
 }

@@ -66,6 +66,16 @@ it("keeps data that arrives before the reader", async () => {
   expect(String(await once(stream, "data"))).toBe("SSH-2.0");
 });
 
+it("keeps data that arrives before the connect event", async () => {
+  const socket = mockNativeSocket();
+  const pendingStream = openSocket("web-01.localhost", 22);
+
+  socket.emit("data", Buffer.from("SSH-2.0"));
+  socket.emit("connect");
+
+  expect(String((await pendingStream).read())).toBe("SSH-2.0");
+});
+
 it.each(["end", "close"])("writes nothing after the native event %s", async (eventName) => {
   const { socket, stream } = await openConnectedSocket();
 
