@@ -6,10 +6,13 @@ const NAVIGATION_THEME = {
   colors: { ...DarkTheme.colors, background: COLORS.background, card: COLORS.background },
 };
 
+/** From iOS 26, any drag to the right goes back by default, also one on a chart or a selection. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootStack() {
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={SCREEN_OPTIONS} />
     </ThemeProvider>
   );
 }
