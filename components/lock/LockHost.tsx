@@ -1,5 +1,6 @@
-import { type ReactNode, useEffect } from "react";
-import { Keyboard, View } from "react-native";
+import { Fragment, type ReactNode, useEffect } from "react";
+import { Keyboard, Platform, View } from "react-native";
+import { FullWindowOverlay } from "react-native-screens";
 import { LockScreen } from "./LockScreen";
 import { OverlayHost } from "~/components/ui/overlays/OverlayHost";
 import { useAppStatus } from "~/hooks/useAppStatus";
@@ -7,6 +8,9 @@ import { InertContext } from "~/hooks/useIsInert";
 import { useLockState } from "~/hooks/useLockState";
 import { useServices } from "~/hooks/useServices";
 import { isLockEnabled } from "~/lib/lock/lock-settings";
+
+/** iOS presents the share sheet and the file picker above the root view, in the same window. */
+const WindowOverlay = Platform.OS === "ios" ? FullWindowOverlay : Fragment;
 
 /** Draws the lock above `children`. They stay mounted, so that no screen or operation is lost. */
 export function LockHost({ children }: { children: ReactNode }) {
@@ -37,9 +41,11 @@ export function LockHost({ children }: { children: ReactNode }) {
       </View>
       {/* The background is covered too, so that a return shows nothing until the timeout is checked. */}
       {(isLocked || (hasLock && !isForeground)) && (
-        <View className="absolute inset-0 bg-background">
-          <OverlayHost>{isLocked && <LockScreen />}</OverlayHost>
-        </View>
+        <WindowOverlay>
+          <View className="absolute inset-0 bg-background">
+            <OverlayHost>{isLocked && <LockScreen />}</OverlayHost>
+          </View>
+        </WindowOverlay>
       )}
     </View>
   );

@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
-import { BackHandler } from "react-native";
+import { BackHandler, Platform } from "react-native";
+import { FullWindowOverlay } from "react-native-screens";
 import { createTestAdapters } from "~/test/fakes/create-test-adapters";
 import { enterPin, setForeground } from "~/test/jest/lock-actions";
 import {
@@ -45,6 +46,14 @@ it("shows only the lock at launch", async () => {
 
   expect(screen.getByRole("heading")).toHaveTextContent("Enter your PIN");
   expect(screen.queryByText("web-01")).toBeNull();
+});
+
+it("uses a window overlay on iOS only, to cover an open share sheet", async () => {
+  await renderLockedApp();
+
+  expect(screen.UNSAFE_queryAllByType(FullWindowOverlay)).toHaveLength(
+    Platform.OS === "ios" ? 1 : 0
+  );
 });
 
 it("contacts no server while it is locked", async () => {
