@@ -47,7 +47,7 @@ export function ConnectionFields({ form }: ServerFormPartProps) {
               kind="code"
               label={t("serverForm.host")}
               placeholder="example.com"
-              className="flex-[5]"
+              className="flex-1"
               isErrorTextHidden
               onChangeText={handleHostChange}
               onBlur={() => applyAddress(getValues("host"))}
@@ -59,7 +59,7 @@ export function ConnectionFields({ form }: ServerFormPartProps) {
               kind="code"
               keyboardType="number-pad"
               label={t("serverForm.port")}
-              className="min-w-[88px] flex-[2]"
+              className="w-[28%] min-w-[88px]"
               isErrorTextHidden
               onNext={() => setFocus("username")}
             />

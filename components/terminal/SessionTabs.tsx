@@ -26,6 +26,7 @@ export function SessionTabs() {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
+      className="grow-0"
       contentContainerClassName="pl-3"
     >
       {sessions.map((session) => (
