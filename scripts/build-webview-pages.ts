@@ -37,6 +37,7 @@ for (const pageName of readdirSync("webview")) {
   const entryPath = `webview/${pageName}/main.ts`;
   if (!existsSync(entryPath)) continue;
 
-  const moduleSource = `export const PAGE_HTML: string = ${JSON.stringify(buildPage(entryPath))};\n`;
+  // Inside a function, Hermes leaves the string in the bytecode file until the page first opens.
+  const moduleSource = `export const getPageHtml = (): string => ${JSON.stringify(buildPage(entryPath))};\n`;
   writeFileSync(`${OUTPUT_DIRECTORY}/${pageName}.ts`, moduleSource);
 }

@@ -13,7 +13,7 @@ import { useServices } from "~/hooks/useServices";
 import { getBaseName } from "~/lib/files/remote-path";
 import type { FileEditor } from "~/stores/file-editor";
 import type { FilePresentation } from "~/stores/open-file-store";
-import { PAGE_HTML } from "~/webview/generated/editor";
+import { getPageHtml } from "~/webview/generated/editor";
 
 /** The viewer and editor of one file. Its `key` must be `editor.id`. */
 export function FileView({
@@ -42,7 +42,7 @@ export function FileView({
             <View className="flex-1 border-t border-border">
               <WebView
                 ref={setWebView}
-                html={PAGE_HTML}
+                html={getPageHtml()}
                 accessibilityLabel={getBaseName(editor.path)}
                 onMessage={handleMessage}
               />

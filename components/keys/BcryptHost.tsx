@@ -5,7 +5,7 @@ import { useServices } from "~/hooks/useServices";
 import type { WebViewHandle } from "~/lib/adapters";
 import { bcryptPageMessageSchema } from "~/lib/keys/bcrypt-messages";
 import { parseJson } from "~/lib/text/parse-json";
-import { PAGE_HTML } from "~/webview/generated/bcrypt";
+import { getPageHtml } from "~/webview/generated/bcrypt";
 
 /** Runs a pending key derivation in a hidden WebView, which has a JIT and its own thread. */
 export function BcryptHost() {
@@ -27,7 +27,7 @@ export function BcryptHost() {
       <adapters.WebView
         key={request.id}
         ref={webViewRef}
-        html={PAGE_HTML}
+        html={getPageHtml()}
         accessibilityLabel="bcrypt"
         onMessage={handleMessage}
       />

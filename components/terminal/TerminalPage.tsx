@@ -7,7 +7,7 @@ import { useServices } from "~/hooks/useServices";
 import { useSettings } from "~/hooks/useSettings";
 import { buildPastePreview } from "~/lib/terminal/paste-text";
 import type { TerminalView } from "~/stores/terminal-view";
-import { PAGE_HTML } from "~/webview/generated/terminal";
+import { getPageHtml } from "~/webview/generated/terminal";
 
 /** The WebView that runs xterm.js. */
 export function TerminalPage({ view }: { view: TerminalView }) {
@@ -34,7 +34,7 @@ export function TerminalPage({ view }: { view: TerminalView }) {
   return (
     <WebView
       ref={setWebView}
-      html={PAGE_HTML}
+      html={getPageHtml()}
       accessibilityLabel={t("tabs.terminal")}
       onMessage={(json) => handleMessage(json, { confirmPaste, copyText, saveFontSize })}
     />

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import type { TerminalSession } from "~/stores/terminal-session";
 import { createTerminalView, type PageActions } from "~/stores/terminal-view";
 import { waitUntil } from "~/test/wait-until";
-import { PAGE_HTML } from "~/webview/generated/terminal";
+import { getPageHtml } from "~/webview/generated/terminal";
 
 const DEFAULT_ACTIONS: PageActions = {
   confirmPaste: async () => true,
@@ -35,7 +35,7 @@ export async function loadTerminalPage(
   await devTools.send("Runtime.enable");
   await devTools.send("Runtime.addBinding", { name: "sendToApp" });
   await evaluateScript("window.ReactNativeWebView = { postMessage: sendToApp }");
-  await page.setContent(PAGE_HTML);
+  await page.setContent(getPageHtml());
   await waitUntil(() => view.pageStore.getState().loadCount > 0);
 
   view.postMessage({ type: "configure", fontSize: 13, inputLabel: "Terminal input" });
