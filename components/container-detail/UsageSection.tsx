@@ -20,7 +20,7 @@ interface UsageMeterProps {
 
 function UsageMeter({ label, value, percent, color }: UsageMeterProps) {
   return (
-    <View className="min-w-[120px] flex-1 justify-between gap-1.5">
+    <View className="grow basis-[120px] justify-between gap-1.5">
       <View>
         <Text variant="label">{label}</Text>
         <Text variant="monoStrong">{value}</Text>
