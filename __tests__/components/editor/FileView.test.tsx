@@ -18,6 +18,14 @@ async function editFile(options = {}) {
   return { ...app, commands, page };
 }
 
+it("releases the focus when the discard confirmation opens", async () => {
+  const { page } = await editFile();
+
+  await pressControl("Back");
+
+  expect(page.getLastMessage("command").command).toBe("blur");
+});
+
 describe("saving", () => {
   it("shows the diff before it writes", async () => {
     const { fileSystem } = await editFile();
