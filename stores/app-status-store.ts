@@ -17,3 +17,7 @@ export function createAppStatusStore() {
     storageErrors: [],
   }));
 }
+
+export function allowsPolling({ isForeground, isLocked, hasNetwork }: AppStatus): boolean {
+  return isForeground && hasNetwork && !isLocked;
+}

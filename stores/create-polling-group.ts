@@ -1,3 +1,4 @@
+import { allowsPolling } from "./app-status-store";
 import { subscribeToAccountChange } from "./create-command-services";
 import type { CoreServices } from "./create-connection-services";
 import type { Unsubscribe } from "~/lib/adapters";
@@ -41,9 +42,8 @@ export function createPollingGroup({ addDisposer, appStatusStore, serverStore }:
 
     /** Returns null while the server must not be polled. */
     getPollIntervalMs(serverId: string): number | null {
-      const { isForeground, isLocked, hasNetwork } = appStatusStore.getState();
       const server = serverStore.getState().serversById.get(serverId);
-      const isEnabled = isForeground && hasNetwork && !isLocked && !isDisposed;
+      const isEnabled = allowsPolling(appStatusStore.getState()) && !isDisposed;
       return server && isEnabled ? server.pollSec * 1000 : null;
     },
   };

@@ -1,3 +1,4 @@
+import { allowsPolling } from "./app-status-store";
 import type { CoreServices } from "./create-connection-services";
 
 /** Mirrors the device's state in `appStatusStore`, and applies it to connections and polling. */
@@ -5,8 +6,7 @@ export function watchDeviceState(services: CoreServices): void {
   const { adapters, addDisposer, appStatusStore, connectionPool, metricsPoller } = services;
 
   function updatePolling(): void {
-    const { isForeground, isLocked, hasNetwork } = appStatusStore.getState();
-    metricsPoller.setEnabled(isForeground && hasNetwork && !isLocked);
+    metricsPoller.setEnabled(allowsPolling(appStatusStore.getState()));
   }
 
   function applyDeviceState(changes: { isForeground: boolean } | { hasNetwork: boolean }): void {

@@ -4,7 +4,6 @@ import { createTestAdapters } from "./fakes/create-test-adapters";
 import { FAKE_HOST_KEY } from "./fakes/fake-ssh-client";
 import { openLoopbackSocket } from "./servers/sockets";
 import type { SshLogin } from "./servers/ssh-login";
-import { waitUntil } from "./wait-until";
 import type { Adapters } from "~/lib/adapters";
 import { createServer, type Server } from "~/lib/servers/server";
 import { createSsh2Client } from "~/lib/ssh/ssh2-client";
@@ -103,8 +102,4 @@ export async function createServicesWithServer(overrides: Partial<Server> = {}) 
   const server = await addFakeServer(services, overrides);
   const target = { serverId: server.id, isInteractive: true };
   return { adapters, services, server, target, sshClient: adapters.sshClient };
-}
-
-export function waitForPrompt(services: Services) {
-  return waitUntil(() => services.promptStore.getState().prompts[0]);
 }

@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, writeFileSync } from "node:fs";
 import { dirname } from "node:path";
 import { runScript } from "~/lib/ssh/run-script";
 import { quoteShellArgument } from "~/lib/ssh/shell-quote";
-import { answerSecretPrompt } from "~/test/answer-prompt";
+import { answerSecretPrompt } from "~/test/prompts";
 import { startDropbearServer } from "~/test/servers/dropbear-server";
 import { listProcessIds } from "~/test/servers/list-processes";
 import { startOpenSshServer } from "~/test/servers/openssh-server";
@@ -12,7 +12,7 @@ import { startTcpProxy } from "~/test/servers/tcp-proxy";
 import { createServicesForLogin } from "~/test/test-services";
 import { waitUntil } from "~/test/wait-until";
 
-async function connect(login) {
+async function createCommandClient(login) {
   const { services, target } = await createServicesForLogin(login);
   const collectOutput = (command, options = {}) =>
     services.commandRunner.collectOutput(target, { command, mode: "stop", ...options });
@@ -53,7 +53,7 @@ describe.each([
     const sshd = await startOpenSshServer({ loginShell });
     mkdirSync(dirname(`${sshd.homeDirectory}/${rcPath}`), { recursive: true, mode: 0o777 });
     writeFileSync(`${sshd.homeDirectory}/${rcPath}`, "echo Welcome\n");
-    return connect(sshd);
+    return createCommandClient(sshd);
   }
 
   it("returns only the command's output and exit code", async () => {
@@ -91,7 +91,7 @@ describe.each([
   ["a host without setsid", () => startServerWithPrograms("sh cat head sleep pgrep")],
 ])("%s", (_name, startServer) => {
   it("stops one command and leaves another running", async () => {
-    const { startSleep } = await connect(await startServer());
+    const { startSleep } = await createCommandClient(await startServer());
     const [first, second] = [await startSleep(), await startSleep()];
 
     first.controller.abort();
@@ -104,7 +104,7 @@ describe.each([
   });
 
   it("passes binary input through unchanged", async () => {
-    const { collectOutput } = await connect(await startServer());
+    const { collectOutput } = await createCommandClient(await startServer());
     const input = randomBytes(20_000);
 
     const { stdoutBytes } = await collectOutput("cat", { input });
@@ -114,7 +114,7 @@ describe.each([
 });
 
 it("kills a command that ignores SIGTERM", async () => {
-  const { startSleep } = await connect(await startOpenSshServer());
+  const { startSleep } = await createCommandClient(await startOpenSshServer());
   const { controller, waitForExit } = await startSleep({ prefix: "trap '' TERM; " });
 
   controller.abort();
@@ -123,7 +123,7 @@ it("kills a command that ignores SIGTERM", async () => {
 });
 
 it("gives EOF to a command that reads stdin", async () => {
-  const { collectOutput } = await connect(await startOpenSshServer());
+  const { collectOutput } = await createCommandClient(await startOpenSshServer());
 
   expect(await collectOutput("read -r line")).toMatchObject({ exitCode: 1 });
 });
@@ -132,7 +132,7 @@ describe("after a cut connection", () => {
   async function connectThroughProxy(link = {}) {
     const sshd = await startOpenSshServer();
     const proxy = await startTcpProxy(sshd.port, link);
-    return { proxy, ...(await connect({ ...sshd, port: proxy.port })) };
+    return { proxy, ...(await createCommandClient({ ...sshd, port: proxy.port })) };
   }
 
   it("finishes a verbose command in the mode continue, and reports an unknown outcome", async () => {
@@ -166,7 +166,7 @@ describe("after a cut connection", () => {
 
 describe("sudo", () => {
   async function connectWithSudo(rule?) {
-    return connect(await startOpenSshServer({ etcFiles: buildSudoFiles(rule) }));
+    return createCommandClient(await startOpenSshServer({ etcFiles: buildSudoFiles(rule) }));
   }
 
   it("runs as root after a wrong and a correct password", async () => {
@@ -229,7 +229,7 @@ describe("sudo", () => {
   });
 
   it("reports a host without sudo", async () => {
-    const { collectOutput } = await connect(await startServerWithPrograms("sh"));
+    const { collectOutput } = await createCommandClient(await startServerWithPrograms("sh"));
 
     await expect(collectOutput("true", { usesSudo: true })).rejects.toMatchObject({
       code: "sudoMissing",

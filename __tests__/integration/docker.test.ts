@@ -5,8 +5,8 @@ import { createContainerLogSource } from "~/lib/docker/docker-client";
 import { buildShellCommand } from "~/lib/docker/docker-commands";
 import { encodeUtf8 } from "~/lib/text/utf8";
 import { createLogStore } from "~/stores/log-store";
-import { answerSecretPrompt } from "~/test/answer-prompt";
 import { detachCleanups } from "~/test/cleanup";
+import { answerSecretPrompt } from "~/test/prompts";
 import { startDockerDaemon, TEST_IMAGE } from "~/test/servers/docker-daemon";
 import { listProcessIds } from "~/test/servers/list-processes";
 import { startOpenSshServer } from "~/test/servers/openssh-server";
@@ -29,7 +29,7 @@ beforeAll(async () => {
 });
 afterAll(() => stopDaemon());
 
-async function connect(sshdOptions = {}) {
+async function connectToDockerHost(sshdOptions = {}) {
   const sshd = await startOpenSshServer({ ...daemon.sshdOptions, ...sshdOptions });
   const proxy = await startTcpProxy(sshd.port);
   const { services, server, target } = await createServicesForLogin({ ...sshd, port: proxy.port });
@@ -72,7 +72,7 @@ function buildPort(host, isLoopbackOnly = false) {
 
 describe("actions", () => {
   it("acceptance 5: a stopped container is listed as exited", async () => {
-    const [id, { host }] = await Promise.all([runContainer(), connect()]);
+    const [id, { host }] = await Promise.all([runContainer(), connectToDockerHost()]);
 
     await host.runAction("stop", [id]);
 
@@ -84,7 +84,7 @@ describe("actions", () => {
   it("resumes a paused container", async () => {
     const [id, { host, findContainer }] = await Promise.all([
       runContainer("--name paused"),
-      connect(),
+      connectToDockerHost(),
     ]);
     await daemon.runDockerScript("docker pause paused");
 
@@ -96,7 +96,7 @@ describe("actions", () => {
   it("removes a running container only with force", async () => {
     const [id, { host, findContainer }] = await Promise.all([
       runContainer("--name forced"),
-      connect(),
+      connectToDockerHost(),
     ]);
 
     await expect(host.runAction("remove", [id])).rejects.toMatchObject({
@@ -109,7 +109,7 @@ describe("actions", () => {
 
   it("opens a shell in the container under the login shell tcsh", async () => {
     const id = await runContainer("-e LOCATION=container");
-    const { services, target } = await connect({ loginShell: "/usr/bin/tcsh" });
+    const { services, target } = await connectToDockerHost({ loginShell: "/usr/bin/tcsh" });
     let output = "";
 
     const channel = await services.connectionPool.openShell(
@@ -127,7 +127,7 @@ describe("actions", () => {
 
 describe("create", () => {
   it("acceptance 6: a container created with port 8080:80 is listed as running", async () => {
-    const { createContainer, findContainer } = await connect();
+    const { createContainer, findContainer } = await connectToDockerHost();
 
     await createContainer({ name: "created", ports: [buildPort("8080")] });
 
@@ -135,7 +135,7 @@ describe("create", () => {
   });
 
   it("passes every field to the daemon unchanged", async () => {
-    const { createContainer, inspectContainer, sshd } = await connect({
+    const { createContainer, inspectContainer, sshd } = await connectToDockerHost({
       loginShell: "/usr/bin/fish",
     });
     const variable = { key: "TEXT", value: `--rm 'a' "b" $(id) a\\\\b hi!x\n书` };
@@ -159,7 +159,7 @@ describe("create", () => {
   });
 
   it("explains a name conflict and keeps the existing container", async () => {
-    const { createContainer, findContainer } = await connect();
+    const { createContainer, findContainer } = await connectToDockerHost();
     await createContainer({ name: "existing", startNow: false });
 
     await expect(createContainer({ name: "existing" })).rejects.toMatchObject({
@@ -170,7 +170,7 @@ describe("create", () => {
   });
 
   it("explains a port conflict and leaves no container", async () => {
-    const { createContainer, findContainer } = await connect();
+    const { createContainer, findContainer } = await connectToDockerHost();
     await createContainer({ ports: [buildPort("8082")] });
 
     const creation = createContainer({ name: "conflicting", ports: [buildPort("8082")] });
@@ -186,7 +186,7 @@ describe("detail", () => {
     const command = "sh -c 'sleep 1; exec dd if=/dev/zero of=/dev/null bs=64M count=1'";
     const id = await runContainer("--memory 16m --memory-swap 16m", command);
     const [{ inspectContainer }] = await Promise.all([
-      connect(),
+      connectToDockerHost(),
       daemon.runDockerScript(`docker wait ${id}`),
     ]);
 
@@ -197,7 +197,10 @@ describe("detail", () => {
   });
 
   it("reads the memory limit from stats", async () => {
-    const [id, { services, target }] = await Promise.all([runContainer("--memory 64m"), connect()]);
+    const [id, { services, target }] = await Promise.all([
+      runContainer("--memory 64m"),
+      connectToDockerHost(),
+    ]);
 
     const statsById = await services.dockerClient.readStats(target);
 
@@ -207,13 +210,15 @@ describe("detail", () => {
 
 describe("unavailable", () => {
   it("acceptance 7: an account outside the docker group gets the permission error", async () => {
-    const { readList } = await connect({ extraGroupId: undefined });
+    const { readList } = await connectToDockerHost({ extraGroupId: undefined });
 
     expect((await readList()).error.code).toBe("dockerPermissionDenied");
   });
 
   it("applies a group change on retry", async () => {
-    const { readList, host, sshd, services, server } = await connect({ extraGroupId: undefined });
+    const { readList, host, sshd, services, server } = await connectToDockerHost({
+      extraGroupId: undefined,
+    });
     await readList();
     appendFileSync(
       `${sshd.directoryPath}/group`,
@@ -226,7 +231,7 @@ describe("unavailable", () => {
   });
 
   it("lists containers through sudo", async () => {
-    const { host, sshd, services, server } = await connect({
+    const { host, sshd, services, server } = await connectToDockerHost({
       extraGroupId: undefined,
       etcFiles: { sudoers: `Defaults env_keep=DOCKER_HOST\n${buildSudoFiles().sudoers}` },
     });
@@ -240,7 +245,7 @@ describe("unavailable", () => {
   });
 
   it("reports a daemon that is not running", async () => {
-    const { readList } = await connect({
+    const { readList } = await connectToDockerHost({
       configLines: [`SetEnv DOCKER_HOST=${daemon.dockerHost}.absent`],
     });
 
@@ -248,13 +253,13 @@ describe("unavailable", () => {
   });
 
   it("reports a missing CLI", async () => {
-    const { readList } = await connect({ setupScript: HIDE_CLI_SCRIPT });
+    const { readList } = await connectToDockerHost({ setupScript: HIDE_CLI_SCRIPT });
 
     expect((await readList()).error.code).toBe("dockerMissing");
   });
 
   it.each(["docker", "podman"])("finds a CLI named %s outside the PATH", async (cliName) => {
-    const { readList } = await connect({
+    const { readList } = await connectToDockerHost({
       configLines: [`SetEnv PATH=/usr/bin DOCKER_HOST=${daemon.dockerHost}`],
       setupScript: `${HIDE_CLI_SCRIPT}; ln -s /run/docker-cli /usr/local/bin/${cliName}`,
     });
@@ -274,7 +279,7 @@ describe("log follow", () => {
   const countFollowers = () => listProcessIds(`docker logs .*${containerId}`).length;
 
   async function followLogs() {
-    const { services, server, proxy } = await connect();
+    const { services, server, proxy } = await connectToDockerHost();
     const store = createLogStore(
       services.commandRunner,
       createContainerLogSource(server.id, containerId, false)

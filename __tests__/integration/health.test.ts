@@ -1,7 +1,7 @@
 import { chmodSync, mkdirSync, readFileSync, symlinkSync, writeFileSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { measureDiskUsage } from "~/lib/health/disk-usage";
-import { answerSecretPrompts } from "~/test/answer-prompts";
+import { answerSecretPrompts } from "~/test/prompts";
 import { startDropbearServer } from "~/test/servers/dropbear-server";
 import { startOpenSshServer } from "~/test/servers/openssh-server";
 import { buildSudoFiles } from "~/test/servers/sudo-rules";

@@ -1,11 +1,7 @@
+import { waitForPrompt } from "~/test/prompts";
 import { startOpenSshServer } from "~/test/servers/openssh-server";
 import { findFreePort } from "~/test/servers/sockets";
-import {
-  addSshServer,
-  createServicesForLogin,
-  pollServer,
-  waitForPrompt,
-} from "~/test/test-services";
+import { addSshServer, createServicesForLogin, pollServer } from "~/test/test-services";
 import { waitUntil } from "~/test/wait-until";
 
 async function startChain({ jumpLogin, jumpFields, targetFields, configLines } = {}) {

@@ -1,14 +1,10 @@
 import { rmSync, writeFileSync } from "node:fs";
 import { runScript } from "~/lib/ssh/run-script";
 import { quoteShellArgument } from "~/lib/ssh/shell-quote";
+import { waitForPrompt } from "~/test/prompts";
 import { startOpenSshServer } from "~/test/servers/openssh-server";
 import { generateKeyPair } from "~/test/servers/ssh-keygen";
-import {
-  createServicesForLogin,
-  createTestServices,
-  pollServer,
-  waitForPrompt,
-} from "~/test/test-services";
+import { createServicesForLogin, createTestServices, pollServer } from "~/test/test-services";
 import { waitUntil } from "~/test/wait-until";
 
 const IGNORING_LISTENER = { onData() {}, onClose() {} };

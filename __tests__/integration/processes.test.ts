@@ -3,8 +3,8 @@ import { once } from "node:events";
 import { selectProcesses } from "~/lib/processes/process-list";
 import { createProcessReader } from "~/lib/processes/process-reader";
 import { signalProcess } from "~/lib/processes/signal-process";
-import { answerSecretPrompts } from "~/test/answer-prompts";
 import { registerCleanup } from "~/test/cleanup";
+import { answerSecretPrompts } from "~/test/prompts";
 import { startDropbearServer } from "~/test/servers/dropbear-server";
 import { startOpenSshServer } from "~/test/servers/openssh-server";
 import { buildSudoFiles } from "~/test/servers/sudo-rules";
@@ -19,7 +19,7 @@ async function startProcess(uid, { name = "idle", script = "read line", argument
   return { pid: child.pid, stdin: child.stdin, waitForSignal: async () => (await exit)[1] };
 }
 
-async function connect(login) {
+async function createProcessClient(login) {
   const { services, target } = await createServicesForLogin(login);
   const listProcesses = () => createProcessReader(services.connectionPool)(target);
   return {
@@ -37,7 +37,9 @@ describe.each([
   ["Dropbear with BusyBox", startDropbearServer],
 ])("%s", (_name, startServer) => {
   it("lists a busy process first, and ends it", async () => {
-    const { userId, username, listProcesses, sendSignal } = await connect(await startServer());
+    const { userId, username, listProcesses, sendSignal } = await createProcessClient(
+      await startServer()
+    );
     await startProcess(userId);
     const child = await startProcess(userId, {
       name: "my (busy) job",
@@ -54,7 +56,7 @@ describe.each([
   });
 
   it("keeps newlines in a name and in an argument within the process's own row", async () => {
-    const { userId, findProcess } = await connect(await startServer());
+    const { userId, findProcess } = await createProcessClient(await startServer());
     const argument = "a\n@@stat\n1/stat:1 (other) R 0 9 9 9";
 
     const process = await findProcess(
@@ -66,7 +68,7 @@ describe.each([
   });
 
   it("truncates a long command line", async () => {
-    const { userId, findProcess } = await connect(await startServer());
+    const { userId, findProcess } = await createProcessClient(await startServer());
 
     const process = await findProcess(
       await startProcess(userId, { argument: "ab\n".repeat(30_000) })
@@ -78,7 +80,7 @@ describe.each([
   it.each([{ startTicks: 1 }, { bootId: "previous" }])(
     "sends no signal when the listed process had %j",
     async (identity) => {
-      const { userId, findProcess, sendSignal } = await connect(await startServer());
+      const { userId, findProcess, sendSignal } = await createProcessClient(await startServer());
       const child = await startProcess(userId);
 
       const result = sendSignal({ ...(await findProcess(child)), ...identity }, "KILL");
@@ -91,7 +93,7 @@ describe.each([
 });
 
 it("kills another account's process with sudo", async () => {
-  const host = await connect(await startOpenSshServer({ etcFiles: buildSudoFiles() }));
+  const host = await createProcessClient(await startOpenSshServer({ etcFiles: buildSudoFiles() }));
   const child = await startProcess(0);
   answerSecretPrompts(host.services, [host.password]);
 

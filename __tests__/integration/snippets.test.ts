@@ -1,7 +1,7 @@
 import { randomInt } from "node:crypto";
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
 import { hasSudoPasswordError } from "~/lib/snippets/output-text";
-import { answerSecretPrompts } from "~/test/answer-prompts";
+import { answerSecretPrompts } from "~/test/prompts";
 import { listProcessIds } from "~/test/servers/list-processes";
 import { startOpenSshServer } from "~/test/servers/openssh-server";
 import { buildSudoFiles } from "~/test/servers/sudo-rules";

@@ -1,7 +1,7 @@
 import { serializeServerList } from "~/lib/server-import/server-list-file";
-import { answerSecretPrompts } from "~/test/answer-prompts";
 import { createTestAdapters } from "~/test/fakes/create-test-adapters";
 import { generateEncryptedKey, TEST_PASSPHRASE } from "~/test/fixtures/private-keys";
+import { answerSecretPrompts } from "~/test/prompts";
 import { buildServer, createTestServices, pollServer, TEST_SECRET } from "~/test/test-services";
 
 const { privateKey: KEY_TEXT } = generateEncryptedKey();

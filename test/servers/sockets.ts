@@ -4,7 +4,7 @@ import { registerCleanup } from "~/test/cleanup";
 
 export const LOOPBACK_ADDRESS = "127.0.0.1";
 
-export function isLoopbackHost(host: string): boolean {
+function isLoopbackHost(host: string): boolean {
   return host === LOOPBACK_ADDRESS || /(^|\.)localhost$/i.test(host);
 }
 

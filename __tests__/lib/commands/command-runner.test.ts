@@ -1,6 +1,6 @@
-import { answerSecretPrompt } from "~/test/answer-prompt";
 import { createTestAdapters } from "~/test/fakes/create-test-adapters";
 import { FakeCommands } from "~/test/fakes/fake-commands";
+import { answerSecretPrompt } from "~/test/prompts";
 import { buildServer, createTestServices, TEST_SECRET } from "~/test/test-services";
 import { waitUntil } from "~/test/wait-until";
 

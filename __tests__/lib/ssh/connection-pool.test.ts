@@ -1,6 +1,7 @@
 import { applyServerSettings } from "~/lib/servers/server";
 import { EMPTY_SERVER_SECRET } from "~/lib/servers/server-secret";
 import { FAKE_HOST_KEY } from "~/test/fakes/fake-ssh-client";
+import { waitForPrompt } from "~/test/prompts";
 import { startSshServer } from "~/test/servers/ssh2-server";
 import {
   addFakeServer,
@@ -9,7 +10,6 @@ import {
   createTestServices,
   pollServer,
   TEST_SECRET,
-  waitForPrompt,
 } from "~/test/test-services";
 import { waitUntil } from "~/test/wait-until";
 
