@@ -66,6 +66,26 @@ describe.each([FIVE_MEGABYTES, 0])("acceptance 9: a file of %d bytes", (size) =>
   });
 });
 
+it.each([
+  [10, 2],
+  [1, 1],
+])(
+  "uploads a large file intact at MaxSessions %d, on %d channels",
+  async (maxSessions, channelCount) => {
+    const configLines = [`MaxSessions ${maxSessions}`, "LogLevel VERBOSE"];
+    const { sshd, startUpload, remotePath } = await startClient(
+      { roundTripMs: 20 },
+      { configLines }
+    );
+    const localPath = createLocalFile(randomBytes(6 * FIVE_MEGABYTES + 1));
+
+    await (await startUpload(localPath, remotePath)).waitForEnd();
+
+    expect(calculateSha256(remotePath)).toBe(calculateSha256(localPath));
+    expect(sshd.getLog().match(/Starting session/g)).toHaveLength(channelCount);
+  }
+);
+
 describe("an upload to an existing name", () => {
   it("fails without a confirmed overwrite", async () => {
     const { startUpload, createRemoteFile, remotePath } = await startClient();

@@ -40,12 +40,9 @@ export function createSsh2Client(openSocket: OpenSocket): SshClient {
       const destroySocket = () => void socket.destroy();
       const client = new Client();
 
-      try {
-        await authenticateClient(client, socket, options, deadline - performance.now());
-      } catch (error) {
-        destroySocket();
-        throw error;
-      }
+      const login = authenticateClient(client, socket, options, deadline - performance.now());
+      login.catch(destroySocket);
+      const { isOpenSsh } = await login;
 
       const connectionId = nextConnectionId++;
       clientsByConnectionId.set(connectionId, client);
@@ -55,7 +52,7 @@ export function createSsh2Client(openSocket: OpenSocket): SshClient {
         clientsByConnectionId.delete(connectionId);
         options.onClose();
       });
-      return wrapSsh2Connection(connectionId, client, destroySocket);
+      return wrapSsh2Connection(connectionId, client, { destroySocket, isOpenSsh });
     },
   };
 }

@@ -3,7 +3,7 @@ import type { SftpSession } from "./sftp-session";
 import type { ChannelListener, SshChannel, SshConnection } from "./ssh-client";
 import { wrapSsh2Channel } from "./ssh2-channel";
 import { classifyChannelError, classifySftpStartError } from "./ssh2-errors";
-import { wrapSsh2Sftp } from "./ssh2-sftp";
+import { closeOnFailure, wrapSsh2Sftp } from "./ssh2-sftp";
 import { AppError, getErrorMessage } from "~/lib/errors/app-error";
 
 const TERMINAL_TYPE = "xterm-256color";
@@ -16,7 +16,7 @@ type ChannelRequest<Stream> = (
 export function wrapSsh2Connection(
   id: number,
   client: Client,
-  destroySocket: () => void
+  { destroySocket, isOpenSsh }: { destroySocket(): void; isOpenSsh: boolean }
 ): SshConnection {
   let isConnected = true;
   client.once("end", () => (isConnected = false));
@@ -50,6 +50,13 @@ export function wrapSsh2Connection(
     );
   }
 
+  function openUploadChannel(): Promise<SFTPWrapper> {
+    return openChannel<SFTPWrapper, SFTPWrapper>(
+      (callback) => client.sftp(callback),
+      closeOnFailure
+    );
+  }
+
   return {
     id,
     exec: (command, listener) =>
@@ -65,7 +72,7 @@ export function wrapSsh2Connection(
     openSftp: (onClose) =>
       openChannel<SFTPWrapper, SftpSession>(
         (callback) => client.sftp(callback),
-        (sftp) => wrapSsh2Sftp(sftp, onClose),
+        (sftp) => wrapSsh2Sftp(sftp, onClose, isOpenSsh ? openUploadChannel : null),
         classifySftpStartError
       ),
     async close() {

@@ -10,16 +10,24 @@ import { AppError } from "~/lib/errors/app-error";
 const KEEPALIVE_INTERVAL_MS = 5_000;
 const MAX_MISSED_KEEPALIVES = 2;
 const MAX_GREETING_LENGTH = 8192;
+const MAX_EXCERPT_LENGTH = 80;
 
-/** Returns a function that reports the peer's first line when the peer has sent no SSH version. */
-function watchGreeting(socket: Duplex): () => string | null {
+/** Returns a function that reports the peer's first data, up to its SSH version. */
+function watchGreeting(socket: Duplex): () => string {
   let greeting = "";
   socket.on("data", function appendGreeting(chunk: Buffer) {
     greeting += chunk.toString("latin1", 0, MAX_GREETING_LENGTH);
     const isComplete = greeting.includes("SSH-") || greeting.length >= MAX_GREETING_LENGTH;
     if (isComplete) socket.removeListener("data", appendGreeting);
   });
-  return () => (greeting === "" || greeting.includes("SSH-") ? null : greeting.slice(0, 80));
+  return () => greeting;
+}
+
+function classifyLoginError(error: unknown, greeting: string): AppError {
+  if (greeting === "" || greeting.includes("SSH-")) return classifyTransportError(error);
+
+  const excerpt = JSON.stringify(greeting.slice(0, MAX_EXCERPT_LENGTH));
+  return new AppError("notSsh", `expected an SSH version, received ${excerpt}`);
 }
 
 /** Runs the handshake and the authentication on `socket`, within `timeoutMs`. */
@@ -28,7 +36,7 @@ export function authenticateClient(
   socket: Duplex,
   options: ConnectOptions,
   timeoutMs: number
-): Promise<void> {
+): Promise<{ isOpenSsh: boolean }> {
   return new Promise((resolve, reject) => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     let hasFailed = false;
@@ -37,12 +45,7 @@ export function authenticateClient(
     function failLogin(error: unknown): void {
       hasFailed = true;
       clearTimeout(timer);
-      const greeting = getNonSshGreeting();
-      if (greeting === null) reject(classifyTransportError(error));
-      else
-        reject(
-          new AppError("notSsh", `expected an SSH version, received ${JSON.stringify(greeting)}`)
-        );
+      reject(classifyLoginError(error, getGreeting()));
     }
 
     function startTimer(durationMs: number): void {
@@ -75,7 +78,7 @@ export function authenticateClient(
     client.once("change password", (prompt) => failLogin(new AppError("passwordExpired", prompt)));
     client.once("ready", () => {
       clearTimeout(timer);
-      resolve();
+      resolve({ isOpenSsh: getGreeting().includes("SSH-2.0-OpenSSH_") });
     });
 
     client.connect({
@@ -100,7 +103,7 @@ export function authenticateClient(
       },
     });
     // ssh2 has paused the socket by now, so this listener consumes no data before ssh2's own.
-    const getNonSshGreeting = watchGreeting(socket);
+    const getGreeting = watchGreeting(socket);
     startTimer(timeoutMs);
   });
 }

@@ -1,11 +1,21 @@
-import type { SFTPWrapper } from "ssh2";
+import type { OpenMode, SFTPWrapper } from "ssh2";
 import { runPipelinedRequests } from "./request-pipeline";
 import type { UploadSource } from "./sftp-session";
 import { sendSftpRequest } from "./ssh2-sftp-request";
+import { BYTES_PER_MEGABYTE } from "~/lib/byte-units";
 import { AppError, hasErrorCode } from "~/lib/errors/app-error";
 
 /** With its header, a request of this size fits one 32 kB SSH packet, which every server accepts. */
 const CHUNK_BYTES = 31 * 1024;
+
+/** A smaller upload ends before a second channel has opened. */
+const MIN_TWO_CHANNEL_BYTES = 8 * BYTES_PER_MEGABYTE;
+
+/**
+ * OpenSSH accepts 2 MB for each channel and round trip, so a second channel doubles the upload rate.
+ * Other servers get one channel: some store a file in a way that forbids a second writer.
+ */
+export type OpenUploadChannel = () => Promise<SFTPWrapper>;
 
 interface OpenFile {
   sftp: SFTPWrapper;
@@ -94,14 +104,25 @@ function closeFile({ sftp, path, handle }: OpenFile): Promise<void> {
   return sendSftpRequest(path, (callback) => sftp.close(handle, callback));
 }
 
+async function openFile(
+  sftp: SFTPWrapper,
+  path: string,
+  flags: OpenMode,
+  mode?: number
+): Promise<OpenFile> {
+  const handle = await sendSftpRequest<Buffer>(path, (callback) =>
+    sftp.open(path, flags, { mode }, callback)
+  );
+  return { sftp, path, handle };
+}
+
 export async function downloadRemoteFile(
   sftp: SFTPWrapper,
   path: string,
   size: number,
   writeChunk: (chunk: Uint8Array) => Promise<void>
 ): Promise<void> {
-  const handle = await sendSftpRequest<Buffer>(path, (callback) => sftp.open(path, "r", callback));
-  const file = { sftp, path, handle };
+  const file = await openFile(sftp, path, "r");
   try {
     await (size === 0 ? readToEnd(file, writeChunk) : readPipelined(file, size, writeChunk));
   } finally {
@@ -112,26 +133,31 @@ export async function downloadRemoteFile(
 export async function uploadRemoteFile(
   sftp: SFTPWrapper,
   path: string,
-  source: UploadSource
+  source: UploadSource,
+  openUploadChannel: OpenUploadChannel | null
 ): Promise<void> {
-  const handle = await sendSftpRequest<Buffer>(path, (callback) =>
-    sftp.open(path, "wx", source.mode, callback)
-  );
-  const file = { sftp, path, handle };
+  const file = await openFile(sftp, path, "wx", source.mode);
+  const files = [file];
+  // The upload starts at once. It continues on one channel if the server refuses the second.
+  const secondChannel = source.size >= MIN_TWO_CHANNEL_BYTES ? openUploadChannel?.() : undefined;
+  const secondOpen = Promise.allSettled([
+    secondChannel?.then(async (channel) => files.push(await openFile(channel, path, "r+"))),
+  ]);
+
   try {
-    const requestCount = Math.ceil(source.size / CHUNK_BYTES);
     await runPipelinedRequests(
-      requestCount,
-      (index) => writeRange(file, source, index * CHUNK_BYTES),
+      Math.ceil(source.size / CHUNK_BYTES),
+      (index) => writeRange(files[index % files.length] ?? file, source, index * CHUNK_BYTES),
       source.onProgress
     );
+    await secondOpen;
+    // A network filesystem can report a failed write only now.
+    await Promise.all(files.splice(0).map(closeFile));
   } catch (error) {
-    void Promise.allSettled([closeFile(file)]);
-    if (hasErrorCode(error, "sftpFailure") && (await isDiskFull(file))) {
-      throw new AppError("diskFull", `${path}: no space left on the device`);
-    }
-    throw error;
+    void Promise.allSettled(files.map(closeFile));
+    const isFull = hasErrorCode(error, "sftpFailure") && (await isDiskFull(file));
+    throw isFull ? new AppError("diskFull", `${path}: no space left on the device`) : error;
+  } finally {
+    void Promise.allSettled([secondChannel?.then((channel) => channel.end())]);
   }
-  // A network filesystem can report a failed write only now.
-  await closeFile(file);
 }

@@ -1,7 +1,7 @@
 import { type FileEntryWithStats, type SFTPWrapper, type Stats, utils } from "ssh2";
 import type { RemoteAttributes, RemoteEntry, SftpSession } from "./sftp-session";
 import { sendSftpRequest } from "./ssh2-sftp-request";
-import { downloadRemoteFile, uploadRemoteFile } from "./ssh2-sftp-transfer";
+import { downloadRemoteFile, type OpenUploadChannel, uploadRemoteFile } from "./ssh2-sftp-transfer";
 import { AppError } from "~/lib/errors/app-error";
 import { isPathSegment } from "~/lib/files/file-name";
 
@@ -64,16 +64,24 @@ async function listEntries(
   }
 }
 
-export function wrapSsh2Sftp(sftp: SFTPWrapper, onClose: () => void): SftpSession {
+export function closeOnFailure(sftp: SFTPWrapper): SFTPWrapper {
   sftp.on("error", () => sftp.end());
   // A server that ends only its output would leave each later request unanswered.
   sftp.once("end", () => sftp.end());
-  sftp.once("close", () => onClose());
+  return sftp;
+}
+
+export function wrapSsh2Sftp(
+  sftp: SFTPWrapper,
+  onClose: () => void,
+  openUploadChannel: OpenUploadChannel | null
+): SftpSession {
+  closeOnFailure(sftp).once("close", () => onClose());
 
   return {
     list: (path, onBatch) => listEntries(sftp, path, onBatch),
     download: (path, size, writeChunk) => downloadRemoteFile(sftp, path, size, writeChunk),
-    upload: (path, source) => uploadRemoteFile(sftp, path, source),
+    upload: (path, source) => uploadRemoteFile(sftp, path, source, openUploadChannel),
     stat: (path) =>
       sendSftpRequest<Stats>(path, (callback) => sftp.stat(path, callback)).then(convertStats),
     lstat: (path) =>
