@@ -50,7 +50,7 @@ test("container logs", async ({ app, t }) => {
 });
 
 test("create container", async ({ app, t }) => {
-  await openDockerSegment(app, "web-01");
+  await openScriptedDocker(app);
   await app.pressControl(t("docker.create.title"));
   await app.getControl("nginx:1.25", "radio").waitFor();
   await app.saveScreenshot("container-form");

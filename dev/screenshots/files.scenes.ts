@@ -61,6 +61,7 @@ test("unusual files", async ({ app, files, t }) => {
   await app.saveScreenshot("files-no-results");
   await app.pressControl(t("common.closeSearch"));
   await files.openEntry("legacy.ini");
+  await files.editorText.waitFor();
   await app.saveScreenshot("editor-read-only");
 });
 
@@ -80,6 +81,7 @@ test("transfers", async ({ app, files, page, t }) => {
   await files.pressMenuItem(t("files.directoryActions"), t("transfers.title"));
   await app.saveScreenshot("files-transfers");
   proxy.cutConnections();
+  await app.getText(t("errors.transferFailed.message")).waitFor();
   await app.saveScreenshot("files-transfer-failed");
   await page.mouse.click(1, 1);
   await page.getByText(t("errors.transferFailed.message")).click();

@@ -1,16 +1,16 @@
 import { writeFileSync } from "node:fs";
 import { delimiter, join } from "node:path";
+import { routeToPrivateServer } from "./route-to-private-server";
 import { openDockerSegment } from "~/test/e2e/open-docker";
 import type { PreviewApp } from "~/test/e2e/preview-app";
 import { runSessionCommand } from "~/test/servers/run-session-command";
-import { startSshServer } from "~/test/servers/ssh2-server";
 import { createTemporaryDirectory } from "~/test/temporary-directory";
 
 const SERVER_NAME = "web-01";
 const DEMO_DOCKER_PATH = join(__dirname, "../demo/bin/docker");
 
 /** Opens the Docker segment of a private copy of a demo host, whose `docker` first runs `script`. */
-export async function openScriptedDocker(app: PreviewApp, script: string): Promise<void> {
+export async function openScriptedDocker(app: PreviewApp, script = ""): Promise<void> {
   const rootDirectory = createTemporaryDirectory();
   const wrapperScript = `#!/bin/sh\n${script}\nexec "${DEMO_DOCKER_PATH}" "$@"\n`;
   writeFileSync(join(rootDirectory, "docker"), wrapperScript, { mode: 0o755 });
@@ -21,16 +21,9 @@ export async function openScriptedDocker(app: PreviewApp, script: string): Promi
     DEMO_ROOT: rootDirectory,
   };
 
-  const { port, hostKey } = await startSshServer({
-    password: (await app.fetchDemoLogin(SERVER_NAME)).password,
-    handleSession: (session) =>
-      session.on("exec", (accept, _reject, { command }) =>
-        runSessionCommand(accept(), command, { env })
-      ),
-  });
   await app.openPath();
-  await app.updateStoredServers({
-    [SERVER_NAME]: { port, hostKeyType: hostKey.type, hostKeyFingerprint: hostKey.fingerprint },
-  });
+  await routeToPrivateServer(app, SERVER_NAME, (channel, command) =>
+    runSessionCommand(channel, command, { env })
+  );
   await openDockerSegment(app, SERVER_NAME);
 }

@@ -2,9 +2,10 @@ import { runCleanups } from "~/test/cleanup";
 import { routeThroughProxy } from "~/test/e2e/route-through-proxy";
 import { test } from "~/test/e2e/terminal-driver";
 
-const SETUP_COMMAND =
-  "cd $(mktemp -d ~/XXXX); HOME=$PWD; mkdir backups media shop; touch notes.md deploy.sh; chmod +x deploy.sh; echo 'Release 3.8.1 🚀 已发布' >notes.md; alias ls='ls --color'; clear";
-const EDITOR_COMMAND = String.raw`cd $(mktemp -d ~/XXXX); printf 'server {\n  listen 443 ssl;\n  root /srv/shop;\n}\n' >nginx.conf; vi -c 'set number' nginx.conf; cat`;
+/** The directory is hidden, so the scenes that list the same server's files do not show it. */
+const PRIVATE_HOME_COMMAND = "cd $(mktemp -d ~/.XXXXXX); HOME=$PWD";
+const SETUP_COMMAND = `${PRIVATE_HOME_COMMAND}; mkdir backups media shop; touch notes.md deploy.sh; chmod +x deploy.sh; echo 'Release 3.8.1 🚀 已发布' >notes.md; alias ls='ls --color'; clear`;
+const EDITOR_COMMAND = String.raw`${PRIVATE_HOME_COMMAND}; printf 'server {\n  listen 443 ssl;\n  root /srv/shop;\n}\n' >nginx.conf; vi -c 'set number' nginx.conf; cat`;
 const COMMAND_DURATION_MS = 300;
 
 test.afterEach(runCleanups);
