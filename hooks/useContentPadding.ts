@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-const SCREEN_MARGIN = 16;
+export const SCREEN_MARGIN = 16;
 
 /** Returns the `contentContainerStyle` of a list that ends at the bottom of the screen. */
 export function useContentPadding() {

@@ -1,12 +1,10 @@
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ENTRY_ICONS } from "./entry-icons";
-import { Icon } from "~/components/ui/Icon";
 import { IconButton } from "~/components/ui/IconButton";
 import { IconTile } from "~/components/ui/IconTile";
+import { SelectionMark } from "~/components/ui/SelectionMark";
 import { Text } from "~/components/ui/Text";
 import { Touchable } from "~/components/ui/Touchable";
 import { mergeClassNames } from "~/components/ui/merge-class-names";
@@ -85,11 +83,7 @@ export function EntryRow({
         </View>
         {isSelecting && (
           <View className="w-11 items-center">
-            <Icon
-              icon={isSelected ? CircleCheck : Circle}
-              color={isSelected ? "primary" : "muted-foreground"}
-              size={22}
-            />
+            <SelectionMark kind="checkbox" isSelected={isSelected} />
           </View>
         )}
       </Touchable>

@@ -7,22 +7,21 @@ import { CodeBlock } from "~/components/ui/CodeBlock";
 import { NavigationBar } from "~/components/ui/NavigationBar";
 import { ScrollContent } from "~/components/ui/ScrollContent";
 import { Section } from "~/components/ui/Section";
-import { useCurrentTime } from "~/hooks/useCurrentTime";
-import { useFormatters } from "~/hooks/useFormatters";
 import { useServers } from "~/hooks/useServers";
+import { useServices } from "~/hooks/useServices";
 import { formatPublicKeyLine, listServersUsingKey, type SshKey } from "~/lib/keys/ssh-key";
 
 export function KeyDetail({ sshKey }: { sshKey: SshKey }) {
   const { t } = useTranslation();
   const router = useRouter();
-  const age = useFormatters().formatAge(useCurrentTime() - Date.parse(sshKey.createdAt));
+  const date = useServices().dateFormatter.formatShortDate(Date.parse(sshKey.createdAt));
   const servers = listServersUsingKey(useServers(), sshKey.id);
 
   return (
     <>
       <NavigationBar title={sshKey.name} />
       <ScrollContent>
-        <FingerprintCard caption={t("keys.added", { age })} hostKey={sshKey} />
+        <FingerprintCard caption={t("keys.added", { date })} hostKey={sshKey} />
         <KeyActionList sshKey={sshKey} />
         <Section title={t("keys.publicKey")}>
           <CodeBlock text={formatPublicKeyLine(sshKey)} />

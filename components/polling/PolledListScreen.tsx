@@ -6,6 +6,7 @@ import { PolledListSkeleton } from "./PolledListSkeleton";
 import { ResourceFallback } from "./ResourceFallback";
 import { StaleContentNotice } from "./StaleContentNotice";
 import { ChipRow } from "~/components/ui/ChipRow";
+import { ContentColumn } from "~/components/ui/ContentColumn";
 import { IconButton } from "~/components/ui/IconButton";
 import { NavigationBar } from "~/components/ui/NavigationBar";
 import { NoResultsState } from "~/components/ui/NoResultsState";
@@ -15,7 +16,6 @@ import { VirtualListCard } from "~/components/ui/VirtualListCard";
 import { useAsyncAction } from "~/hooks/useAsyncAction";
 import type { PolledResource } from "~/hooks/usePolledResource";
 import type { Server } from "~/lib/servers/server";
-import { FORM_MAX_WIDTH } from "~/lib/theme";
 
 interface PolledListScreenProps<Item> {
   server: Server;
@@ -100,7 +100,7 @@ export function PolledListScreen<Item>({
           onPress={() => setQuery(query === null ? "" : null)}
         />
       </NavigationBar>
-      <View className="w-full flex-1 gap-2 self-center" style={{ maxWidth: FORM_MAX_WIDTH }}>
+      <ContentColumn className="flex-1 gap-2">
         {query !== null && (
           <SearchField
             label={searchLabel}
@@ -114,7 +114,7 @@ export function PolledListScreen<Item>({
           <ChipRow>{chips}</ChipRow>
         </View>
         {renderContent()}
-      </View>
+      </ContentColumn>
     </>
   );
 }

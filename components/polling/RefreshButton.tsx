@@ -19,8 +19,6 @@ export function RefreshButton({ server, error, onRefresh, ...buttonProps }: Refr
   if (isBlockingError(error))
     return <ServerRemedyButton {...buttonProps} server={server} onConnected={refresh.run} />;
 
-  const label = t(
-    error.code === "sudoPasswordRequired" ? "docker.sudo.enterPassword" : "common.retry"
-  );
+  const label = t(error.code === "sudoPasswordRequired" ? "common.enterPassword" : "common.retry");
   return <Button {...buttonProps} label={label} isBusy={refresh.isRunning} onPress={refresh.run} />;
 }

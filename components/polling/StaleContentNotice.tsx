@@ -22,7 +22,7 @@ export function StaleContentNotice({ server, resource }: StaleContentNoticeProps
   const { hasNetwork } = useAppStatus();
   const currentTime = useCurrentTime(1000);
   const { error, updatedAt, refreshData } = resource;
-  const ageText = t("docker.lastUpdated", {
+  const ageText = t("common.lastUpdated", {
     age: formatAge(currentTime - (updatedAt ?? currentTime)),
   });
 

@@ -5,6 +5,7 @@ import { NewSnippetButton } from "./NewSnippetButton";
 import { SnippetNotices } from "./SnippetNotices";
 import { SnippetRow } from "./SnippetRow";
 import { TemplateOffer } from "./TemplateOffer";
+import { ContentColumn } from "~/components/ui/ContentColumn";
 import { IconButton } from "~/components/ui/IconButton";
 import { NoResultsState } from "~/components/ui/NoResultsState";
 import { Screen } from "~/components/ui/Screen";
@@ -50,13 +51,15 @@ export function SnippetListScreen() {
         <NewSnippetButton isIconOnly />
       </TitleBar>
       {query !== null && (
-        <SearchField
-          className="px-4 pb-3"
-          label={t("snippets.search")}
-          value={query}
-          onChangeText={setQuery}
-          onClose={closeSearch}
-        />
+        <ContentColumn>
+          <SearchField
+            className="px-4 pb-3"
+            label={t("snippets.search")}
+            value={query}
+            onChangeText={setQuery}
+            onClose={closeSearch}
+          />
+        </ContentColumn>
       )}
       <SnippetNotices />
       {renderContent()}

@@ -1,8 +1,5 @@
-import Check from "lucide-react-native/icons/check";
-import { View } from "react-native";
-import { Icon } from "./Icon";
 import { ListRow, type ListRowProps } from "./ListRow";
-import { mergeClassNames } from "./merge-class-names";
+import { SelectionMark } from "./SelectionMark";
 
 interface ChoiceRowProps extends Pick<
   ListRowProps,
@@ -19,17 +16,7 @@ export function ChoiceRow({ isSelected, ...rowProps }: ChoiceRowProps) {
       {...rowProps}
       aria-checked={isSelected}
       hasChevron={false}
-      trailing={
-        <View
-          className={mergeClassNames(
-            "h-[22px] w-[22px] items-center justify-center border-[1.5px]",
-            rowProps.role === "radio" ? "rounded-full" : "rounded-md",
-            isSelected ? "border-primary bg-primary" : "border-inactive"
-          )}
-        >
-          {isSelected && <Icon icon={Check} color="card" size={15} />}
-        </View>
-      }
+      trailing={<SelectionMark kind={rowProps.role} isSelected={isSelected} />}
     />
   );
 }

@@ -5,8 +5,8 @@ import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
 const STEP_BUTTONS = [
-  { step: -1, icon: ChevronUp, labelKey: "logs.previousMatch" },
-  { step: 1, icon: ChevronDown, labelKey: "logs.nextMatch" },
+  { step: -1, icon: ChevronUp, labelKey: "common.previousMatch" },
+  { step: 1, icon: ChevronDown, labelKey: "common.nextMatch" },
 ] as const;
 
 interface MatchControlsProps {

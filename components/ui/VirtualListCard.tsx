@@ -1,9 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { type RefreshControlProps, View } from "react-native";
+import { ContentColumn } from "./ContentColumn";
 import { mergeClassNames } from "./merge-class-names";
 import { useContentPadding } from "~/hooks/useContentPadding";
-import { FORM_MAX_WIDTH } from "~/lib/theme";
 
 interface VirtualListCardProps<Item> {
   items: Item[];
@@ -21,10 +21,9 @@ export function VirtualListCard<Item>({
   renderRow,
 }: VirtualListCardProps<Item>) {
   const padding = useContentPadding();
-  const maxWidth = FORM_MAX_WIDTH + 2 * padding.paddingHorizontal;
 
   return (
-    <View className="w-full flex-1 self-center" style={{ maxWidth }}>
+    <ContentColumn className="flex-1">
       <FlashList
         data={items}
         contentContainerStyle={padding}
@@ -45,6 +44,6 @@ export function VirtualListCard<Item>({
           </View>
         )}
       />
-    </View>
+    </ContentColumn>
   );
 }

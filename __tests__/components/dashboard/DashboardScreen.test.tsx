@@ -57,7 +57,7 @@ describe("cards", () => {
 
   it.each([
     ["refused", "Connection refused", "Try again"],
-    ["timeout", "No answer in time", "Try again"],
+    ["timeout", "Timed out", "Try again"],
     ["authFailed", "Sign-in failed", "Edit server"],
     ["signInRequired", "Code needed", "Tap to sign in"],
     ["hostKeyMismatch", "Host key changed", "Review key"],

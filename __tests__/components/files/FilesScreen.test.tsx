@@ -6,7 +6,7 @@ import { pressEntry, pressMenuItem, renderFiles } from "~/test/jest/render-files
 it("offers to add a server when none exists", async () => {
   await renderApp({ initialUrl: "/files" });
 
-  expect(screen.getByText("No server yet")).toBeOnTheScreen();
+  expect(screen.getByText("No servers yet")).toBeOnTheScreen();
 });
 
 it("lists the home directory with sizes, dates, permissions and broken links", async () => {

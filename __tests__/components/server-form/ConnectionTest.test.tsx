@@ -20,7 +20,7 @@ async function testAndTrustServer() {
 it.each([
   ["hostNotFound", "Host name not found"],
   ["refused", "Connection refused"],
-  ["timeout", "No answer in time"],
+  ["timeout", "Timed out"],
   ["noRouteToHost", "No route to the server"],
   ["notSsh", "Not an SSH server"],
   ["noCommonAlgorithm", "No common algorithm"],
