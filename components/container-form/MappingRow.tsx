@@ -6,6 +6,7 @@ import type { ContainerFormPartProps } from "./container-form-props";
 import { FieldError } from "~/components/ui/FieldError";
 import { FormTextField } from "~/components/ui/FormTextField";
 import { IconButton } from "~/components/ui/IconButton";
+import { mergeClassNames } from "~/components/ui/merge-class-names";
 import type { ContainerDraftInput } from "~/lib/docker/container-draft";
 
 interface MappingField {
@@ -36,6 +37,7 @@ export function MappingRow({
 }: MappingRowProps) {
   const { control, getFieldState, setFocus } = form;
   const formState = useFormState({ control, name: [first.name, second.name] });
+  // A numeric field is too narrow for its error text, which spans the row instead.
   const errorMessages = new Set(
     [first, second].flatMap(({ name }) => getFieldState(name, formState).error?.message ?? [])
   );
@@ -44,14 +46,16 @@ export function MappingRow({
     kind: "code",
     className: isNumeric ? "flex-1" : "min-w-[180px] flex-1",
     keyboardType: isNumeric ? "number-pad" : "ascii-capable",
-    isErrorTextHidden: true,
+    isErrorTextHidden: isNumeric,
   } as const;
 
   return (
     <View>
       <View className="gap-1.5 py-3.5 pl-4 pr-1">
         <View className="flex-row gap-1">
-          <View className="flex-1 flex-row flex-wrap items-end gap-3">
+          <View
+            className={mergeClassNames("flex-1 flex-row flex-wrap gap-3", isNumeric && "items-end")}
+          >
             <FormTextField {...fieldProps} {...first} onNext={() => setFocus(second.name)} />
             <FormTextField {...fieldProps} {...second} returnKeyType="done" />
           </View>
@@ -59,11 +63,12 @@ export function MappingRow({
             <IconButton variant="plain" icon={CircleMinus} label={removeLabel} onPress={onRemove} />
           </View>
         </View>
-        {[...errorMessages].map((message) => (
-          <View key={message} className="pr-3">
-            <FieldError message={message} />
-          </View>
-        ))}
+        {isNumeric &&
+          [...errorMessages].map((message) => (
+            <View key={message} className="pr-3">
+              <FieldError message={message} />
+            </View>
+          ))}
       </View>
       {children}
     </View>

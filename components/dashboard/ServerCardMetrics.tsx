@@ -54,7 +54,7 @@ export function ServerCardMetrics({ sample, isStale }: { sample: MetricSample; i
             {t("metrics.load")}
           </Text>
           <Text variant="monoCaption" maxFontSizeMultiplier={1.1}>
-            {formatNumber(sample.load1, 2)}
+            {formatNumber(sample.load1, sample.load1 < 10 ? 2 : 1)}
           </Text>
         </View>
       </View>

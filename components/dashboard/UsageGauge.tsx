@@ -14,7 +14,7 @@ interface UsageGaugeProps {
 
 export function UsageGauge({ label, percent, color, isStale }: UsageGaugeProps) {
   return (
-    <View className="flex-1 gap-1.5">
+    <View className="flex-1 justify-between gap-1.5">
       <View className="flex-row items-baseline justify-between gap-1">
         <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.1} className="shrink">
           {label}

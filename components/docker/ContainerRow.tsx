@@ -60,17 +60,21 @@ export const ContainerRow = memo(function ContainerRow({
       >
         <StatusDot color={color} />
         <View className="flex-1">
-          <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
-            {name}
-          </Text>
-          <Text variant="monoCaption" numberOfLines={1} ellipsizeMode="head">
-            {image}
-          </Text>
+          <View className="flex-row gap-2">
+            <View className="flex-1">
+              <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+                {name}
+              </Text>
+              <Text variant="monoCaption" numberOfLines={1} ellipsizeMode="head">
+                {image}
+              </Text>
+            </View>
+            {state === "running" && <ContainerUsage stats={isStale ? undefined : stats} />}
+          </View>
           <Text variant="caption" color={pendingAction ? "primary" : statusColor} numberOfLines={2}>
             {pendingAction ? t(`docker.pending.${pendingAction}`) : statusText}
           </Text>
         </View>
-        {state === "running" && <ContainerUsage stats={isStale ? undefined : stats} />}
       </Touchable>
       {quickItem && !pendingAction && (
         <IconButton

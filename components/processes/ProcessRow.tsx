@@ -1,6 +1,8 @@
+import User from "lucide-react-native/icons/user";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { getUsageColor } from "~/components/metrics/usage-color";
+import { Icon } from "~/components/ui/Icon";
 import { Spinner } from "~/components/ui/Spinner";
 import { Text } from "~/components/ui/Text";
 import { Touchable } from "~/components/ui/Touchable";
@@ -35,19 +37,25 @@ export function ProcessRow({ process, order, isStale, isBusy, onPress }: Process
       onPress={onPress}
     >
       <View className="flex-1">
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {name}
-          <Text variant="caption">{` · ${user}`}</Text>
-          {hasUnusualState && (
-            <Text
-              variant="caption"
-              color="warning"
-            >{` · ${t(`processes.states.${stateName}`)}`}</Text>
-          )}
-        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2.5">
+          <Text variant="bodyStrong" numberOfLines={1} className="max-w-full">
+            {name}
+          </Text>
+          <View className="max-w-full flex-row items-center gap-1">
+            <Icon icon={User} size={12} />
+            <Text variant="caption" numberOfLines={1} className="shrink">
+              {user}
+            </Text>
+          </View>
+        </View>
         <Text variant="monoCaption" numberOfLines={1}>
           {commandLine || `[${name}]`}
         </Text>
+        {hasUnusualState && (
+          <Text variant="caption" color={isStale ? undefined : "warning"}>
+            {t(`processes.states.${stateName}`)}
+          </Text>
+        )}
       </View>
       {isBusy && <Spinner />}
       <View className="min-w-[64px] items-end">

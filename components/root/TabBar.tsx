@@ -39,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             onPress={() => navigation.navigate(routeName)}
             className={mergeClassNames(
               "items-center justify-center gap-1",
-              isRail ? "max-h-[72px] min-w-[84px] flex-1 px-1.5" : "h-14 min-w-12 grow"
+              isRail ? "max-h-[72px] min-w-[84px] flex-1 px-1.5" : "h-14 min-w-14 grow"
             )}
           >
             <Icon icon={icon} color={color} size={23} />

@@ -1,5 +1,5 @@
 import PlugZap from "lucide-react-native/icons/plug-zap";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { ServerFormPartProps } from "./server-form-props";
@@ -23,15 +23,21 @@ const LOGIN_FIELDS = [
 
 interface ConnectionTestProps extends ServerFormPartProps {
   testConnection(formOutput: ServerFormOutput): Promise<number>;
+  /** Called after a result has rendered. It must be memoized. */
+  onResult(): void;
 }
 
-export function ConnectionTest({ form, testConnection }: ConnectionTestProps) {
+export function ConnectionTest({ form, testConnection, onResult }: ConnectionTestProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { run, isRunning, result: durationMs, error } = useAsyncAction(testConnection);
   const currentLogin = JSON.stringify(useWatch({ control: form.control, name: LOGIN_FIELDS }));
   const [testedLogin, setTestedLogin] = useState<string>();
   const isResultCurrent = testedLogin === currentLogin;
+
+  useEffect(() => {
+    if (error || durationMs !== undefined) onResult();
+  }, [durationMs, error, onResult]);
 
   function startTest(formOutput: ServerFormOutput): void {
     setTestedLogin(currentLogin);

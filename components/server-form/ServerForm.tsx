@@ -1,9 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useRouter } from "expo-router";
 import Trash from "lucide-react-native/icons/trash";
-import { useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { ConnectionFields } from "./ConnectionFields";
 import { ConnectionTest } from "./ConnectionTest";
 import { OptionFields } from "./OptionFields";
@@ -38,6 +39,8 @@ export function ServerForm({ title, savedServer, initialValues }: ServerFormProp
   const [draft] = useState(() => createServerDraft(services, savedServer?.id));
   const form = useForm({ defaultValues: initialValues, resolver: zodResolver(serverFormSchema) });
   const allowExit = useDiscardGuard(form.formState.isDirty);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollToEnd = useCallback(() => scrollViewRef.current?.scrollToEnd(), []);
 
   function returnToDashboard(): void {
     allowExit();
@@ -64,11 +67,11 @@ export function ServerForm({ title, savedServer, initialValues }: ServerFormProp
           onPress={() => runAction(form.handleSubmit(saveServer))}
         />
       </NavigationBar>
-      <ScrollContent>
+      <ScrollContent ref={scrollViewRef}>
         <ConnectionFields form={form} />
         <SignInFields form={form} />
         <OptionFields form={form} savedServerId={savedServer?.id} />
-        <ConnectionTest form={form} testConnection={draft.testConnection} />
+        <ConnectionTest form={form} testConnection={draft.testConnection} onResult={scrollToEnd} />
         {savedServer && (
           <Button
             variant="linkDestructive"

@@ -6,6 +6,7 @@ import { ListCard } from "~/components/ui/ListCard";
 import { ListRow } from "~/components/ui/ListRow";
 import { Section } from "~/components/ui/Section";
 import { Text } from "~/components/ui/Text";
+import { useIsShortWindow } from "~/hooks/useIsShortWindow";
 import { formatLogin, type Server } from "~/lib/servers/server";
 import type { Snippet } from "~/lib/snippets/snippet";
 
@@ -15,6 +16,7 @@ const MAX_ROW_COUNT = 5;
 /** The exact command and every server, for the confirmation of a run. */
 export function RunPlan({ snippet, servers }: { snippet: Snippet; servers: Server[] }) {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
 
   function renderRow(server: Server) {
     return (
@@ -40,7 +42,7 @@ export function RunPlan({ snippet, servers }: { snippet: Snippet; servers: Serve
               nestedScrollEnabled
               persistentScrollbar
               indicatorStyle="white"
-              className="max-h-48"
+              className={isShortWindow ? "max-h-[86px]" : "max-h-48"}
             >
               <Text className="px-4 py-3">{servers.map(({ name }) => name).join(", ")}</Text>
             </ScrollView>

@@ -1,6 +1,6 @@
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { SESSION_STATE_COLORS } from "./session-state-colors";
 import { Icon } from "~/components/ui/Icon";
 import { StatusDot } from "~/components/ui/StatusDot";
@@ -9,6 +9,10 @@ import { Touchable } from "~/components/ui/Touchable";
 import { mergeClassNames } from "~/components/ui/merge-class-names";
 import { useTerminalSession } from "~/hooks/useTerminalSession";
 import type { TerminalSession } from "~/stores/terminal-session";
+
+const MAX_NAME_WIDTH = 160;
+/** The header's margins and buttons, and the tab's status dot and close button. */
+const RESERVED_WIDTH = 244;
 
 interface SessionTabProps {
   session: TerminalSession;
@@ -20,6 +24,7 @@ export function SessionTab({ session, isSelected, onSelect }: SessionTabProps) {
   const { t } = useTranslation();
   const { name, state, closeSession } = useTerminalSession(session);
   const stateLabel = t(`terminal.state.${state}`);
+  const maxWidth = Math.min(MAX_NAME_WIDTH, useWindowDimensions().width - RESERVED_WIDTH);
 
   return (
     <View className="flex-row">
@@ -40,7 +45,7 @@ export function SessionTab({ session, isSelected, onSelect }: SessionTabProps) {
         )}
       >
         <StatusDot color={SESSION_STATE_COLORS[state]} />
-        <View className="max-w-[120px]">
+        <View style={{ maxWidth }}>
           <Text
             variant="control"
             color={isSelected ? "foreground" : undefined}

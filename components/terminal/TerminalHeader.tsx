@@ -1,7 +1,7 @@
 import KeyboardOff from "lucide-react-native/icons/keyboard-off";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 import { InsertSnippetButton } from "./InsertSnippetButton";
@@ -10,9 +10,7 @@ import { TerminalMenuButton } from "./TerminalMenuButton";
 import { TerminalSearchBar } from "./TerminalSearchBar";
 import type { SessionViewProps } from "./session-view-props";
 import { IconButton } from "~/components/ui/IconButton";
-
-/** In a shorter window, such as a phone in landscape, the keyboard leaves no room for the header. */
-const MIN_WINDOW_HEIGHT_WITH_KEYBOARD = 480;
+import { useIsShortWindow } from "~/hooks/useIsShortWindow";
 
 export interface TerminalHeaderProps extends SessionViewProps {
   title: ReactNode;
@@ -25,7 +23,7 @@ export function TerminalHeader({ session, view, title, action }: TerminalHeaderP
   const [searchedSessionId, setSearchedSessionId] = useState<string | null>(null);
   const hasSelection = useStore(view.pageStore, (state) => state.hasSelection);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const isShortWindow = useWindowDimensions().height < MIN_WINDOW_HEIGHT_WITH_KEYBOARD;
+  const isShortWindow = useIsShortWindow();
   const isSearching = searchedSessionId === session.id;
 
   const hideKeyboardButton = (
@@ -50,6 +48,7 @@ export function TerminalHeader({ session, view, title, action }: TerminalHeaderP
     );
   }
 
+  // In a short window, the keyboard leaves no room for the header.
   if (isKeyboardVisible && isShortWindow && !isSearching && !hasSelection) {
     return <View className="absolute right-2.5 top-1 z-10">{hideKeyboardButton}</View>;
   }

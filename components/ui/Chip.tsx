@@ -22,7 +22,7 @@ export function Chip({ label, isSelected, onPress, icon, role = "radio" }: ChipP
       role={role}
       aria-checked={role === "button" ? undefined : isSelected}
       onPress={() => onPress()}
-      className="min-h-11 max-w-full justify-center"
+      className="min-h-11 max-w-[220px] justify-center"
     >
       <View
         className={mergeClassNames(

@@ -8,14 +8,14 @@ interface DetailRowProps {
   valueColor?: ColorName;
 }
 
-/** A label and its selectable monospace value. */
+/** A label and its selectable monospace value, which wraps below the label when it is too long. */
 export function DetailRow({ label, value, valueColor }: DetailRowProps) {
   return (
-    <View className="min-h-[46px] flex-row items-center justify-between gap-4 px-4 py-2.5">
-      <Text color="muted-foreground" className="max-w-[55%] text-[14px] leading-[20px]">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-4 gap-y-0.5 px-4 py-[13px]">
+      <Text color="muted-foreground" className="max-w-full text-[14px] leading-[20px]">
         {label}
       </Text>
-      <Text variant="mono" color={valueColor} selectable className="flex-1 text-right">
+      <Text variant="mono" color={valueColor} selectable className="max-w-full">
         {value}
       </Text>
     </View>

@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import { View } from "react-native";
 import { IconHalo } from "./IconHalo";
 import { Text } from "./Text";
+import { useIsShortWindow } from "~/hooks/useIsShortWindow";
 import type { ColorName } from "~/lib/theme";
 
 export interface HeadlineProps {
@@ -13,9 +14,12 @@ export interface HeadlineProps {
 
 /** A centred icon, title and explanation: the top of an empty state or a prompt. */
 export function Headline({ title, message, icon, color }: HeadlineProps) {
+  // In a short window, the icon would push the actions off the screen.
+  const isShortWindow = useIsShortWindow();
+
   return (
     <View className="gap-4">
-      {icon && <IconHalo icon={icon} color={color} />}
+      {icon && !isShortWindow && <IconHalo icon={icon} color={color} />}
       <View className="gap-1.5">
         <Text variant="display" role="heading" className="text-center">
           {title}

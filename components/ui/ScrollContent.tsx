@@ -1,16 +1,25 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { useContentPadding } from "~/hooks/useContentPadding";
 import { FORM_MAX_WIDTH } from "~/lib/theme";
 
 /** Distance between the caret and the keyboard, which leaves room for the field's error. */
 const KEYBOARD_OFFSET = 64;
 
+interface ScrollContentProps {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+  children: ReactNode;
+}
+
 /** A scrolling column of cards, at most `FORM_MAX_WIDTH` wide, that keeps the focused field visible. */
-export function ScrollContent({ children }: { children: ReactNode }) {
+export function ScrollContent({ ref, children }: ScrollContentProps) {
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={useContentPadding()}

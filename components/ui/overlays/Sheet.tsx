@@ -84,7 +84,7 @@ export function Sheet({ isTopmost, isClosing, onDismiss, children }: SheetProps)
           className={mergeClassNames(
             "w-full shrink self-center overflow-hidden border border-border bg-card",
             isDialog
-              ? "my-auto max-w-[460px] rounded-3xl"
+              ? "my-auto max-w-[480px] rounded-3xl"
               : "mt-auto max-w-[560px] rounded-t-3xl border-b-0"
           )}
           style={panelStyle}
