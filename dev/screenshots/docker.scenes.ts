@@ -45,7 +45,7 @@ test("container logs", async ({ app, t }) => {
   await app.pressControl(t("logs.wrap"), "checkbox");
   await app.pressControl(t("common.search"));
   await app.fillField(t("logs.search"), "heap");
-  await app.pressControl(t("logs.nextMatch"));
+  await app.pressControl(t("common.nextMatch"));
   await app.saveScreenshot("logs-search");
 });
 
@@ -86,7 +86,7 @@ test("docker unavailable", async ({ app, t }) => {
   await app.getText(t("prompts.sudo.message")).waitFor();
   await app.saveScreenshot("prompt-sudo");
   await openDockerSegment(app, "pi-hole");
-  await app.getControl(t("docker.sudo.enterPassword")).waitFor();
+  await app.getControl(t("common.enterPassword")).waitFor();
   await app.saveScreenshot("docker-sudo-password-required");
 });
 
