@@ -1,5 +1,6 @@
 import { DirectoryBrowser } from "./DirectoryBrowser";
 import { NewEntryButton } from "./NewEntryButton";
+import { ContentColumn } from "~/components/ui/ContentColumn";
 import { useOpenFile } from "~/hooks/useOpenFile";
 import type { Server } from "~/lib/servers/server";
 
@@ -7,10 +8,12 @@ export function FilesSegment({ server }: { server: Server }) {
   const openFile = useOpenFile("screen");
 
   return (
-    <DirectoryBrowser
-      server={server}
-      action={<NewEntryButton serverId={server.id} variant="plain" onOpenFile={openFile} />}
-      onOpenFile={openFile}
-    />
+    <ContentColumn className="flex-1">
+      <DirectoryBrowser
+        server={server}
+        action={<NewEntryButton serverId={server.id} variant="plain" onOpenFile={openFile} />}
+        onOpenFile={openFile}
+      />
+    </ContentColumn>
   );
 }

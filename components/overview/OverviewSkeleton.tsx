@@ -2,13 +2,18 @@ import { View } from "react-native";
 import { Card } from "~/components/ui/Card";
 import { Skeleton } from "~/components/ui/Skeleton";
 
-const CARDS = ["cpu", "memory", "network"];
+/** As in `OverviewCards`, the first two share a row in a wide pane. */
+const CARDS = [
+  { name: "cpu", flexBasis: 294 },
+  { name: "memory", flexBasis: 294 },
+  { name: "network", flexBasis: "100%" },
+] as const;
 
 export function OverviewSkeleton() {
   return (
-    <View className="flex-1 gap-3 overflow-hidden px-4">
-      {CARDS.map((card) => (
-        <Card key={card} className="gap-4 p-4">
+    <View className="flex-1 flex-row flex-wrap content-start gap-3 overflow-hidden px-4">
+      {CARDS.map(({ name, flexBasis }) => (
+        <Card key={name} className="max-w-full grow gap-4 p-4" style={{ flexBasis }}>
           <View className="flex-row justify-between">
             <View className="gap-2">
               <Skeleton className="h-4 w-20" />

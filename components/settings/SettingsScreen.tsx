@@ -7,6 +7,7 @@ import { FontSizeRow } from "./FontSizeRow";
 import { LanguageRow } from "./LanguageRow";
 import { SecuritySection } from "./SecuritySection";
 import { PollIntervalRow } from "~/components/servers/PollIntervalRow";
+import { ContentColumn } from "~/components/ui/ContentColumn";
 import { ListCard } from "~/components/ui/ListCard";
 import { ListRow } from "~/components/ui/ListRow";
 import { Screen } from "~/components/ui/Screen";
@@ -22,7 +23,9 @@ export function SettingsScreen() {
 
   return (
     <Screen>
-      <TitleBar title={t("tabs.settings")} />
+      <ContentColumn>
+        <TitleBar title={t("tabs.settings")} />
+      </ContentColumn>
       <ScrollContent>
         <SecuritySection />
         <Section title={t("settings.general")}>

@@ -40,18 +40,18 @@ export function SnippetListScreen() {
 
   return (
     <Screen>
-      <TitleBar title={t("tabs.snippets")}>
-        {snippets.length > 0 && (
-          <IconButton
-            icon={Search}
-            label={t("common.search")}
-            onPress={query === null ? () => setQuery("") : closeSearch}
-          />
-        )}
-        <NewSnippetButton isIconOnly />
-      </TitleBar>
-      {query !== null && (
-        <ContentColumn>
+      <ContentColumn>
+        <TitleBar title={t("tabs.snippets")}>
+          {snippets.length > 0 && (
+            <IconButton
+              icon={Search}
+              label={t("common.search")}
+              onPress={query === null ? () => setQuery("") : closeSearch}
+            />
+          )}
+          <NewSnippetButton isIconOnly />
+        </TitleBar>
+        {query !== null && (
           <SearchField
             className="px-4 pb-3"
             label={t("snippets.search")}
@@ -59,8 +59,8 @@ export function SnippetListScreen() {
             onChangeText={setQuery}
             onClose={closeSearch}
           />
-        </ContentColumn>
-      )}
+        )}
+      </ContentColumn>
       <SnippetNotices />
       {renderContent()}
     </Screen>

@@ -13,8 +13,8 @@ export interface TitleBarProps {
 /** The large title of a tab or of a tablet's detail pane. */
 export function TitleBar({ title, subtitle, children }: TitleBarProps) {
   return (
-    <View className="min-h-[68px] flex-row items-center gap-1 pb-2 pl-4 pr-3.5 pt-3">
-      <View className="flex-1 pr-1">
+    <View className="min-h-[68px] flex-row items-start gap-1 pb-2 pl-4 pr-3.5 pt-3.5">
+      <View className="flex-1 gap-0.5 pr-1 pt-1">
         <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.1}>
           {title}
         </Text>
@@ -26,7 +26,7 @@ export function TitleBar({ title, subtitle, children }: TitleBarProps) {
           subtitle
         )}
       </View>
-      {children}
+      <View className="min-h-11 flex-row items-center gap-1">{children}</View>
     </View>
   );
 }
