@@ -23,7 +23,7 @@ test("container list", async ({ app, page, t }) => {
 
 test("container detail", async ({ app, t }) => {
   await openDockerSegment(app, "web-01");
-  await app.pressControl(/^worker/);
+  await app.pressControl(/shop\/worker/);
   await app.getText(t("docker.diagnosis.memoryLimit.title")).waitFor();
   await app.saveScreenshot("container-out-of-memory");
   await app.pressControl(t("docker.detail.showValues"));

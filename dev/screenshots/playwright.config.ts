@@ -8,8 +8,6 @@ export default defineConfig({
   testDir: ".",
   testMatch: "*.scenes.ts",
   outputDir: "../../build/playwright",
-  // On a loaded machine, a click can last long enough to be a long press.
-  retries: 1,
   use: {
     ...baseConfig.use,
     deviceScaleFactor: 2,
@@ -17,11 +15,11 @@ export default defineConfig({
     launchOptions: { ...baseConfig.use?.launchOptions, args: ["--force-device-scale-factor=2"] },
   },
   projects: [
-    { name: "tablet-portrait", use: { viewport: { width: 834, height: 1194 } } },
     { name: "phone", use: { viewport: PHONE_VIEWPORT } },
     { name: "small-de", use: { viewport: { width: 320, height: 568 }, locale: "de-DE" } },
     { name: "phone-zh", use: { viewport: PHONE_VIEWPORT, locale: "zh-CN" } },
     { name: "phone-landscape", use: { viewport: { width: 844, height: 390 } } },
     { name: "tablet", use: { viewport: { width: 1194, height: 834 } } },
+    { name: "tablet-portrait", use: { viewport: { width: 834, height: 1194 } } },
   ],
 });
