@@ -1,7 +1,6 @@
 import Search from "lucide-react-native/icons/search";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { DashboardNotices } from "./DashboardNotices";
 import { DashboardSummary } from "./DashboardSummary";
 import { ServerCardList } from "./ServerCardList";
@@ -39,7 +38,10 @@ export function ServerListPane({ selectedServerId }: { selectedServerId: string 
 
   return (
     <>
-      <TitleBar title={t("tabs.dashboard")}>
+      <TitleBar
+        title={t("tabs.dashboard")}
+        subtitle={<DashboardSummary onCheckAll={refresh.run} />}
+      >
         <IconButton
           icon={Search}
           label={t("common.search")}
@@ -47,9 +49,6 @@ export function ServerListPane({ selectedServerId }: { selectedServerId: string 
         />
         <AddServerButton isIconOnly />
       </TitleBar>
-      <View className="-mt-3 px-4 pb-2">
-        <DashboardSummary onCheckAll={refresh.run} />
-      </View>
       {query !== null && (
         <SearchField
           className="px-4 pb-1"

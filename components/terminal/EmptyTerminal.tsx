@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AddServerButton } from "~/components/servers/AddServerButton";
 import { ServerPicker } from "~/components/servers/ServerPicker";
+import { ContentColumn } from "~/components/ui/ContentColumn";
 import { EmptyState } from "~/components/ui/EmptyState";
 import { Headline } from "~/components/ui/Headline";
 import { ScrollContent } from "~/components/ui/ScrollContent";
@@ -18,7 +19,9 @@ export function EmptyTerminal() {
 
   return (
     <>
-      <TitleBar title={t("tabs.terminal")} />
+      <ContentColumn>
+        <TitleBar title={t("tabs.terminal")} />
+      </ContentColumn>
       {servers.length > 0 ? (
         <ScrollContent>
           <View className="px-6 py-6">

@@ -12,21 +12,30 @@ export interface TitleBarProps {
 
 /** The large title of a tab or of a tablet's detail pane. */
 export function TitleBar({ title, subtitle, children }: TitleBarProps) {
+  const subtitleContent =
+    typeof subtitle === "string" ? (
+      <Text variant="secondary" numberOfLines={1}>
+        {subtitle}
+      </Text>
+    ) : (
+      subtitle
+    );
+
   return (
-    <View className="min-h-[68px] flex-row items-start gap-1 pb-2 pl-4 pr-3.5 pt-3.5">
-      <View className="flex-1 gap-0.5 pr-1 pt-1">
-        <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.1}>
+    <View>
+      <View className="min-h-[68px] flex-row items-center gap-1 pb-2 pl-4 pr-3.5 pt-3">
+        <Text
+          variant="title"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
+          className="flex-1 pr-1"
+        >
           {title}
         </Text>
-        {typeof subtitle === "string" ? (
-          <Text variant="secondary" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        ) : (
-          subtitle
-        )}
+        {children}
       </View>
-      <View className="min-h-11 flex-row items-center gap-1">{children}</View>
+      {subtitle ? <View className="-mt-3 px-4 pb-2">{subtitleContent}</View> : null}
     </View>
   );
 }

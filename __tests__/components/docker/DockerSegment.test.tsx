@@ -29,7 +29,7 @@ describe("list", () => {
     await renderDockerSegment(host);
 
     expect(screen.getByRole("button", { name: /nginx/ })).toHaveTextContent(
-      "webnginx:1.25Up 2 h · healthy2.4%38 of 512 MB"
+      ["web", "nginx:1.25", "2.4%", "38 of 512 MB", "Up 2 h · healthy"].join("")
     );
   });
 
