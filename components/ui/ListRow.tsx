@@ -19,7 +19,7 @@ export interface ListRowProps extends Pick<
   isSubtitleMonospace?: boolean;
   icon?: LucideIcon;
   iconColor?: ColorName;
-  /** Shown at the end of the row, in the secondary colour. */
+  /** Shown at the end of the row, or below a title that leaves no room for it. */
   value?: string;
   /** Content before the title. It must hold no control. */
   leading?: ReactNode;
@@ -51,24 +51,26 @@ export function ListRow({
     <>
       {leading}
       {icon && <IconTile icon={icon} color={isDestructive ? "destructive" : iconColor} />}
-      <View className="flex-1">
-        <Text color={isDestructive ? "destructive" : titleColor} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text
-            variant={isSubtitleMonospace ? "monoCaption" : "caption"}
-            numberOfLines={isSubtitleMonospace ? 1 : 4}
-          >
-            {subtitle}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="max-w-full">
+          <Text color={isDestructive ? "destructive" : titleColor} numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text
+              variant={isSubtitleMonospace ? "monoCaption" : "caption"}
+              numberOfLines={isSubtitleMonospace ? 1 : 4}
+            >
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text color="muted-foreground" numberOfLines={1} className="max-w-full">
+            {value}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text color="muted-foreground" numberOfLines={1} className="max-w-[45%]">
-          {value}
-        </Text>
-      ) : null}
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} size={18} />}
     </>
