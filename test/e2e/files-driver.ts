@@ -43,6 +43,8 @@ function createFilesDriver(page: Page, app: PreviewApp, t: TFunction) {
 export const test = previewTest.extend<{ files: ReturnType<typeof createFilesDriver> }>({
   files: async ({ app, page, t }, provide) => {
     await app.openPath("/files");
+    // The directory's menu lacks most of its items until the first listing arrives.
+    await app.getControl(t("files.entryActions", { name: "config" })).waitFor();
     await provide(createFilesDriver(page, app, t));
     await runCleanups();
   },
