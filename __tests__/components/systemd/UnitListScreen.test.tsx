@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { buildUnitTable, joinSections } from "~/test/fixtures/health-output";
+import { buildUnitTable } from "~/test/fixtures/health-output";
+import { joinSections } from "~/test/fixtures/poll-output";
 import { fillField, flushUpdates, pressControl } from "~/test/jest/render-app";
 import { renderOverview } from "~/test/jest/render-overview";
 
