@@ -82,7 +82,7 @@ export function createFormatters(i18n: I18n) {
   /** "4 min ago". */
   function formatAge(ageMs: number): string {
     const { name, count } = selectDurationUnit(ageMs / 1000);
-    return t(`units.${name}Ago`, { count });
+    return t(`units.${name}Ago`, { count: Math.max(1, count) });
   }
 
   return {
