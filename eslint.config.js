@@ -47,11 +47,19 @@ module.exports = defineConfig([
   { ignores: ["build/", "android/", "ios/", "webview/generated/", "dev/.local/", "**/.expo/"] },
   expoConfig,
   {
-    settings: { "import/resolver": { typescript: true } },
+    settings: { "import/resolver": { typescript: true }, "import/internal-regex": "^~/" },
     rules: {
+      curly: ["error", "multi-line"],
       "no-empty": "error",
       "no-nested-ternary": "error",
-      "import/order": ["error", { alphabetize: { order: "asc" }, "newlines-between": "never" }],
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", "parent", "sibling"],
+          alphabetize: { order: "asc" },
+          "newlines-between": "never",
+        },
+      ],
       // tsc covers these, and they parse every imported package.
       "import/namespace": "off",
       "import/no-named-as-default": "off",

@@ -2,9 +2,9 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import sirv from "sirv";
-import { startBackend } from "./start-backend";
 import { runCleanups } from "~/test/cleanup";
 import { listenOnLoopback, openLoopbackSocket } from "~/test/servers/sockets";
+import { startBackend } from "./start-backend";
 
 async function servePreviewBuild(): Promise<void> {
   const { ports } = await startBackend(openLoopbackSocket);

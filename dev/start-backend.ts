@@ -1,7 +1,7 @@
+import type { OpenSocket } from "~/lib/ssh/ssh2-client";
 import { startBridge } from "./bridge/bridge-server";
 import { startDemoServers } from "./demo/demo-servers";
 import { getDevPorts } from "./ports";
-import type { OpenSocket } from "~/lib/ssh/ssh2-client";
 
 /** Starts the demo servers, and the bridge that the preview reaches them through. */
 export async function startBackend(openSocket: OpenSocket) {

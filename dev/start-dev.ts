@@ -1,8 +1,8 @@
 import concurrently from "concurrently";
-import { startBackend } from "./start-backend";
 import { formatLogin } from "~/lib/servers/server";
 import { runCleanups } from "~/test/cleanup";
 import { openTcpSocket } from "~/test/servers/sockets";
+import { startBackend } from "./start-backend";
 
 const EXPO_ENV = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 

@@ -1,8 +1,8 @@
 import { useRef, useState } from "react";
-import { useServices } from "./useServices";
 import { buildCreateCommand, type ContainerDraft } from "~/lib/docker/container-draft";
 import { createLinePublisher } from "~/lib/logs/line-publisher";
 import type { LogLine } from "~/lib/logs/log-buffer";
+import { useServices } from "./useServices";
 
 export interface CreationProgress {
   command: string;

@@ -1,10 +1,10 @@
 import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
 import { useStore } from "zustand";
-import { useAppStatus } from "./useAppStatus";
 import { AppError } from "~/lib/errors/app-error";
-import type { DirectoryState } from "~/stores/directory-store";
-import type { FileBrowser } from "~/stores/file-browser";
+import type { DirectoryState } from "~/stores/files/directory-store";
+import type { FileBrowser } from "~/stores/files/file-browser";
+import { useAppStatus } from "./useAppStatus";
 
 const NO_NETWORK_ERROR = new AppError("networkUnreachable", "");
 

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from "react";
-import { useServices } from "./useServices";
 import { type AppError, convertToAppError } from "~/lib/errors/app-error";
 import { type DiskUsage, measureDiskUsage } from "~/lib/health/disk-usage";
+import { useServices } from "./useServices";
 
 /** Measures `directoryPath` once. Unmounting ends the remote `du`. */
 export function useDiskUsage(serverId: string, directoryPath: string, startsWithSudo: boolean) {

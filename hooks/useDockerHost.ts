@@ -1,8 +1,8 @@
 import { useFocusEffect } from "expo-router";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
+import type { DockerHostState } from "~/stores/docker/docker-host-store";
 import { useServices } from "./useServices";
-import type { DockerHostState } from "~/stores/docker-host-store";
 
 /** Selects from a server's Docker state. The result is compared shallowly. */
 export function useDockerState<Selection>(

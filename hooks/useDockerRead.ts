@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
-import { useServices } from "./useServices";
 import type { DockerClient } from "~/lib/docker/docker-client";
 import { type AppError, convertToAppError } from "~/lib/errors/app-error";
 import type { ConnectionTarget } from "~/lib/ssh/connection-pool";
+import { useServices } from "./useServices";
 
 /** Runs `read`, which must be memoized, now and after each refresh of the list. It opens no prompt. */
 export function useDockerRead<Value>(

@@ -1,11 +1,11 @@
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
+import { getBaseName } from "~/lib/files/remote-path";
+import { createEditorView, type EditorView } from "~/stores/files/editor-view";
+import type { FileEditor } from "~/stores/files/file-editor";
 import { useAppStatus } from "./useAppStatus";
 import { useHasOpenSheet } from "./useHasOpenSheet";
 import { useServices } from "./useServices";
-import { getBaseName } from "~/lib/files/remote-path";
-import { createEditorView, type EditorView } from "~/stores/editor-view";
-import type { FileEditor } from "~/stores/file-editor";
 
 /** Returns a view of `editor` that takes input only while the user edits and the app is unlocked. */
 export function useEditorView(editor: FileEditor): EditorView {
@@ -22,8 +22,9 @@ export function useEditorView(editor: FileEditor): EditorView {
   useEffect(() => view.watchDraft(), [view]);
 
   useEffect(() => {
-    if (loadCount > 0)
+    if (loadCount > 0) {
       view.postMessage({ type: "configure", options: { isEditable, wrapsLines, label } });
+    }
   }, [isEditable, label, loadCount, view, wrapsLines]);
 
   useEffect(() => {

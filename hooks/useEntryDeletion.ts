@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from "react";
-import { useAsyncAction } from "./useAsyncAction";
 import type { DirectoryEntry } from "~/lib/files/directory-entries";
-import type { FileBrowser } from "~/stores/file-browser";
+import type { FileBrowser } from "~/stores/files/file-browser";
+import { useAsyncAction } from "./useAsyncAction";
 
 /** Counts what `entries` hold, and deletes them on request. Unmounting stops both. */
 export function useEntryDeletion(

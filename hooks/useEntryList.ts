@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo, useState } from "react";
 import { useStore } from "zustand";
-import { useServices } from "./useServices";
 import type { DirectoryEntry } from "~/lib/files/directory-entries";
 import { filterEntries, sortEntries } from "~/lib/files/entry-list";
+import { useServices } from "./useServices";
 
 export type EntryList = ReturnType<typeof useEntryList>;
 

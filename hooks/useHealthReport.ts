@@ -1,6 +1,6 @@
+import type { HealthReport } from "~/lib/health/findings";
 import { type PolledResource, usePolledResource } from "./usePolledResource";
 import { useServices } from "./useServices";
-import type { HealthReport } from "~/lib/health/findings";
 
 const HEALTH_INTERVAL_MS = 60_000;
 

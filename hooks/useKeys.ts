@@ -1,6 +1,6 @@
 import { useStore } from "zustand";
-import { useServices } from "./useServices";
 import type { SshKey } from "~/lib/keys/ssh-key";
+import { useServices } from "./useServices";
 
 export function useKeys(): SshKey[] {
   return useStore(useServices().keyStore, (state) => state.keys);

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
+import type { Server } from "~/lib/servers/server";
 import { useCurrentTime } from "./useCurrentTime";
 import { useFormatters } from "./useFormatters";
 import { useServerMetrics } from "./useServerMetrics";
-import type { Server } from "~/lib/servers/server";
 
 /** Returns "Last seen 12 min ago", or null for a server that was never reached. */
 export function useLastSeenText(server: Server): string | null {

@@ -1,10 +1,10 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useMemo, useRef } from "react";
 import { useStore } from "zustand";
-import { useAppStatus } from "./useAppStatus";
-import { useServices } from "./useServices";
 import type { LogSource } from "~/lib/logs/log-source";
 import { createLogStore, type LogStore } from "~/stores/log-store";
+import { useAppStatus } from "./useAppStatus";
+import { useServices } from "./useServices";
 
 /** Loads `source`, which must be memoized. Its command runs only while the screen is visible. */
 export function useLogStore(source: LogSource) {

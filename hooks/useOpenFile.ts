@@ -1,8 +1,8 @@
 import { useRouter } from "expo-router";
+import { type FileEditor, hasUnsavedEdits, type RemoteFile } from "~/stores/files/file-editor";
+import type { FilePresentation } from "~/stores/files/open-file-store";
 import { useDiscardConfirmation } from "./useDiscardGuard";
 import { useServices } from "./useServices";
-import { type FileEditor, hasUnsavedEdits, type RemoteFile } from "~/stores/file-editor";
-import type { FilePresentation } from "~/stores/open-file-store";
 
 /** Returns a function that runs `action`, after a confirmation when `editor` has unsaved edits. */
 export function useDraftGuard() {

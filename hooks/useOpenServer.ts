@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
+import type { ServerSegment } from "~/stores/servers/server-selection-store";
 import { useIsWideLayout } from "./useIsWideLayout";
 import { useServices } from "./useServices";
-import type { ServerSegment } from "~/stores/server-selection-store";
 
 /** Returns a function that opens Server detail from the Dashboard: in its pane, or as a screen. */
 export function useOpenServer() {

@@ -1,6 +1,6 @@
 import { useRouter } from "expo-router";
+import type { TerminalRequest, TerminalSession } from "~/stores/terminal/terminal-session";
 import { useServices } from "./useServices";
-import type { TerminalRequest, TerminalSession } from "~/stores/terminal-session";
 
 /** Returns a function that shows a session in the Terminal tab, from any screen. */
 export function useShowTerminal() {

@@ -1,9 +1,9 @@
 import { useFocusEffect } from "expo-router";
 import { useEffect, useMemo } from "react";
 import { useStore } from "zustand";
+import { createPolledResource, type ResourceOptions } from "~/stores/create-polled-resource";
 import { useAppStatus } from "./useAppStatus";
 import { useServices } from "./useServices";
-import { createPolledResource, type ResourceOptions } from "~/stores/create-polled-resource";
 
 export type PolledResource<Value> = ReturnType<typeof usePolledResource<Value>>;
 

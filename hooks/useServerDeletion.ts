@@ -1,9 +1,9 @@
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
-import { useOverlays } from "./useOverlays";
-import { useServices } from "./useServices";
 import { assertIsNoJumpHost } from "~/lib/servers/jump-hosts";
 import type { Server } from "~/lib/servers/server";
+import { useOverlays } from "./useOverlays";
+import { useServices } from "./useServices";
 
 /** Returns a function that deletes a server after a confirmation, and resolves to whether it did. */
 export function useServerDeletion() {

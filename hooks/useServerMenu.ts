@@ -3,9 +3,9 @@ import CopyPlus from "lucide-react-native/icons/copy-plus";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
+import { formatLogin, type Server } from "~/lib/servers/server";
 import { type MenuItem, useOverlays } from "./useOverlays";
 import { useServerDeletion } from "./useServerDeletion";
-import { formatLogin, type Server } from "~/lib/servers/server";
 
 /** Returns a function that shows the server's menu, with `leadingItems` above the standard ones. */
 export function useServerMenu(server: Server) {

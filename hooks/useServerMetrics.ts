@@ -1,6 +1,6 @@
 import { useStore } from "zustand";
+import type { ServerMetrics } from "~/stores/servers/metrics-stores";
 import { useServices } from "./useServices";
-import type { ServerMetrics } from "~/stores/metrics-stores";
 
 export function useServerMetrics(serverId: string): ServerMetrics {
   return useStore(useServices().metricsStores.getStore(serverId));

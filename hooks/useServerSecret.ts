@@ -1,10 +1,10 @@
 import { useEffect, useState } from "react";
-import { useServices } from "./useServices";
 import {
   EMPTY_SERVER_SECRET,
   loadServerSecret,
   type ServerSecret,
 } from "~/lib/servers/server-secret";
+import { useServices } from "./useServices";
 
 interface SecretState {
   secret?: ServerSecret;

@@ -1,10 +1,10 @@
 import { useStore } from "zustand";
-import { useAppStatus } from "./useAppStatus";
-import { useCurrentTime } from "./useCurrentTime";
-import { useServices } from "./useServices";
 import type { AppError } from "~/lib/errors/app-error";
 import type { Server } from "~/lib/servers/server";
 import { getServerState, type ServerState } from "~/lib/servers/server-state";
+import { useAppStatus } from "./useAppStatus";
+import { useCurrentTime } from "./useCurrentTime";
+import { useServices } from "./useServices";
 
 export type DisplayedServerState = ServerState | "noNetwork";
 

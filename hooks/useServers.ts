@@ -1,6 +1,6 @@
 import { useStore } from "zustand";
-import { useServices } from "./useServices";
 import type { Server } from "~/lib/servers/server";
+import { useServices } from "./useServices";
 
 /** Returns all saved servers, sorted by name. */
 export function useServers(): Server[] {

@@ -1,9 +1,9 @@
 import { useMemo, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
-import { useServices } from "./useServices";
 import type { Snippet } from "~/lib/snippets/snippet";
 import type { SnippetRun } from "~/lib/snippets/snippet-run";
-import type { LiveSnapshot } from "~/stores/snippet-run-store";
+import type { LiveSnapshot } from "~/stores/snippets/snippet-run-store";
+import { useServices } from "./useServices";
 
 /** Returns all saved snippets, sorted by title. */
 export function useSnippets(): Snippet[] {

@@ -1,10 +1,10 @@
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
+import type { Server } from "~/lib/servers/server";
+import { sortServersByUrgency } from "~/lib/servers/server-list";
 import { useServers } from "./useServers";
 import { useServices } from "./useServices";
 import { useSettings } from "./useSettings";
-import type { Server } from "~/lib/servers/server";
-import { sortServersByUrgency } from "~/lib/servers/server-list";
 
 /** Returns the servers in the Dashboard's sort order. It re-renders only when that order changes. */
 export function useSortedServers(): Server[] {

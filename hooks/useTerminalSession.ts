@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
+import type { TerminalSession } from "~/stores/terminal/terminal-session";
 import { useOverlays } from "./useOverlays";
 import { useServer } from "./useServers";
 import { useServices } from "./useServices";
-import type { TerminalSession } from "~/stores/terminal-session";
 
 /** Returns the session's status, server and name, and the action that closes it. */
 export function useTerminalSession(session: TerminalSession) {

@@ -2,12 +2,12 @@ import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
+import type { TerminalSession } from "~/stores/terminal/terminal-session";
+import { createTerminalView, type TerminalView } from "~/stores/terminal/terminal-view";
 import { useAppStatus } from "./useAppStatus";
 import { useHasOpenSheet } from "./useHasOpenSheet";
 import { useScreenAwake } from "./useScreenAwake";
 import { useSettings } from "./useSettings";
-import type { TerminalSession } from "~/stores/terminal-session";
-import { createTerminalView, type TerminalView } from "~/stores/terminal-view";
 
 /** Returns a view that is attached to `session` while the calling screen is visible and unlocked. */
 export function useTerminalView(session: TerminalSession): TerminalView {
@@ -33,8 +33,9 @@ export function useTerminalView(session: TerminalSession): TerminalView {
 
   // The page answers with its size, which can have changed while it was detached.
   useEffect(() => {
-    if (isAttached)
+    if (isAttached) {
       view.postMessage({ type: "configure", fontSize: settings.fontSize, inputLabel });
+    }
   }, [inputLabel, isAttached, loadCount, settings.fontSize, view]);
 
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { useFormatters } from "./useFormatters";
 import type { RunOutput } from "~/lib/snippets/run-output";
+import { useFormatters } from "./useFormatters";
 
 /** Returns the line that stands for the omitted middle of `output`. */
 export function useTruncationMarker(output: RunOutput): string {

@@ -1,8 +1,8 @@
 // Renders the app, adaptive, monochrome and splash images from assets/images/logo.svg.
 import { readFileSync } from "node:fs";
 import { chromium } from "@playwright/test";
-import { getChromiumLaunchOptions } from "./chromium";
 import { COLORS } from "~/lib/theme";
+import { getChromiumLaunchOptions } from "./chromium";
 
 const IMAGE_SIZE = 1024;
 

@@ -46,8 +46,9 @@ function checkBundle(platform: string): void {
   if (missingPackage) throw new Error(`the ${platform} bundle lacks ${missingPackage}`);
 
   const { size } = statSync(bundlePath);
-  if (size > MAX_BUNDLE_BYTES)
+  if (size > MAX_BUNDLE_BYTES) {
     throw new Error(`the ${platform} bundle has ${size} bytes, limit ${MAX_BUNDLE_BYTES}`);
+  }
   console.log(
     `${platform}: ${(size / 1e6).toFixed(2)} MB of bytecode from ${sources.length} modules`
   );
@@ -56,8 +57,9 @@ function checkBundle(platform: string): void {
 function checkPrebuild(): void {
   const projectDirectory = mkdtempSync(join(tmpdir(), "hostglass-prebuild-"));
   try {
-    for (const input of PREBUILD_INPUTS)
+    for (const input of PREBUILD_INPUTS) {
       cpSync(input, join(projectDirectory, input), { recursive: true });
+    }
     symlinkSync(resolve("node_modules"), join(projectDirectory, "node_modules"));
     runExpo(["prebuild", "--no-install"], projectDirectory);
   } finally {

@@ -1,9 +1,9 @@
 import { createStore } from "zustand/vanilla";
-import { createServices, type Services } from "./create-services";
-import { eraseDeviceData } from "./erase-device-data";
 import type { Adapters } from "~/lib/adapters";
 import { getPrivateKeySecretKey } from "~/lib/keys/private-key-storage";
 import { getServerSecretKey } from "~/lib/servers/server-secret";
+import { createServices, type Services } from "./create-services";
+import { eraseDeviceData } from "./erase-device-data";
 
 export interface AppInstance extends Services {
   /** Increases with each restart. The root layout uses it as a key, to discard all screen state. */

@@ -1,13 +1,13 @@
-import { createAppStatusStore } from "./app-status-store";
-import { createPromptStore } from "./prompt-store";
-import { createServerStore } from "./server-store";
-import { createSettingsStore } from "./settings-store";
 import type { Adapters } from "~/lib/adapters";
 import { createFormatters } from "~/lib/i18n/create-formatters";
 import { createI18n } from "~/lib/i18n/create-i18n";
 import { selectLanguage } from "~/lib/i18n/languages";
 import { createDocumentStorage } from "~/lib/storage/document-storage";
 import { createSecretStorage } from "~/lib/storage/secret-storage";
+import { createServerStore } from "~/stores/servers/server-store";
+import { createAppStatusStore } from "./app-status-store";
+import { createPromptStore } from "./prompt-store";
+import { createSettingsStore } from "./settings-store";
 
 export type BaseServices = ReturnType<typeof createBaseServices>;
 

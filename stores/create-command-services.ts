@@ -1,7 +1,7 @@
-import type { CoreServices } from "./create-connection-services";
 import { createCommandRunner } from "~/lib/commands/command-runner";
 import { createSudoPasswords } from "~/lib/commands/sudo-passwords";
 import { hasSameLogin, type Server } from "~/lib/servers/server";
+import type { CoreServices } from "./create-connection-services";
 
 /** The core services, with the runner for stoppable commands and sudo. */
 export type CommandServices = CoreServices & ReturnType<typeof createCommandServices>;

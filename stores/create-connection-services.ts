@@ -1,12 +1,12 @@
-import { createCheckStore } from "./check-store";
-import type { BaseServices } from "./create-base-services";
-import { createMetricsStores } from "./metrics-stores";
 import { getSampleUsageLevel } from "~/lib/metrics/metric-sample";
 import { createMetricsPoller } from "~/lib/metrics/metrics-poller";
 import { getTrustFields } from "~/lib/ssh/connect-to-server";
 import { createConnectionPool } from "~/lib/ssh/connection-pool";
 import type { CredentialSource } from "~/lib/ssh/login-policy";
 import type { LoginOutcome } from "~/lib/ssh/server-connector";
+import { createCheckStore } from "~/stores/servers/check-store";
+import { createMetricsStores } from "~/stores/servers/metrics-stores";
+import type { BaseServices } from "./create-base-services";
 
 /** What the services of each feature are built from. */
 export type CoreServices = BaseServices & ReturnType<typeof createConnectionServices>;

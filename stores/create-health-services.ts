@@ -1,11 +1,11 @@
-import { type CommandServices, subscribeToAccountChange } from "./create-command-services";
-import { createPollingGroup } from "./create-polling-group";
 import type { HealthReport } from "~/lib/health/findings";
 import { HEALTH_SCRIPT, parseHealthSnapshot } from "~/lib/health/health-snapshot";
 import { createVisitTracker } from "~/lib/health/visit-tracker";
 import type { ConnectionTarget } from "~/lib/ssh/connection-pool";
 import { runScript } from "~/lib/ssh/run-script";
 import { createSystemdClient } from "~/lib/systemd/systemd-client";
+import { type CommandServices, subscribeToAccountChange } from "./create-command-services";
+import { createPollingGroup } from "./create-polling-group";
 
 export function createHealthServices(services: CommandServices) {
   const { addDisposer, connectionPool, documentStorage, serverStore } = services;

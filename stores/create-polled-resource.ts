@@ -1,8 +1,8 @@
 import { createStore } from "zustand/vanilla";
-import type { PollingGroup } from "./create-polling-group";
 import { createRefreshLoop, isExpired } from "~/lib/async/refresh-loop";
 import { type AppError, convertToAppError, hasErrorCode } from "~/lib/errors/app-error";
 import type { ConnectionTarget } from "~/lib/ssh/connection-pool";
+import type { PollingGroup } from "./create-polling-group";
 
 interface ResourceState<Value> {
   /** Null before the first answer. Stale while `error` is set. */

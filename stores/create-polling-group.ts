@@ -1,7 +1,7 @@
+import type { Unsubscribe } from "~/lib/adapters";
 import { allowsPolling } from "./app-status-store";
 import { subscribeToAccountChange } from "./create-command-services";
 import type { CoreServices } from "./create-connection-services";
-import type { Unsubscribe } from "~/lib/adapters";
 
 interface Poller {
   serverId: string;

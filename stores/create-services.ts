@@ -1,21 +1,21 @@
+import type { Adapters } from "~/lib/adapters";
+import { createDockerServices } from "~/stores/docker/create-docker-services";
+import { createFileServices } from "~/stores/files/create-file-services";
+import { createKeyActions } from "~/stores/keys/create-key-actions";
+import { createKeyLoginActions } from "~/stores/keys/create-key-login-actions";
+import { createKeyServices } from "~/stores/keys/create-key-services";
+import { createLockServices } from "~/stores/lock/create-lock-services";
+import { createCredentialSource } from "~/stores/servers/create-credential-source";
+import { createServerActions } from "~/stores/servers/create-server-actions";
+import { createServerSelectionStore } from "~/stores/servers/server-selection-store";
+import { createSnippetServices } from "~/stores/snippets/create-snippet-services";
+import { createTerminalServices } from "~/stores/terminal/create-terminal-services";
 import { createBaseServices } from "./create-base-services";
 import { createCommandServices } from "./create-command-services";
 import { createConnectionServices } from "./create-connection-services";
-import { createCredentialSource } from "./create-credential-source";
-import { createDockerServices } from "./create-docker-services";
-import { createFileServices } from "./create-file-services";
 import { createHealthServices } from "./create-health-services";
-import { createKeyActions } from "./create-key-actions";
-import { createKeyLoginActions } from "./create-key-login-actions";
-import { createKeyServices } from "./create-key-services";
-import { createLockServices } from "./create-lock-services";
-import { createServerActions } from "./create-server-actions";
-import { createSnippetServices } from "./create-snippet-services";
-import { createTerminalServices } from "./create-terminal-services";
-import { createServerSelectionStore } from "./server-selection-store";
 import { createStartupStore } from "./startup-store";
 import { watchDeviceState } from "./watch-device-state";
-import type { Adapters } from "~/lib/adapters";
 
 export type Services = ReturnType<typeof createServices>;
 

@@ -1,5 +1,5 @@
-import type { BaseServices } from "./create-base-services";
 import { LOCK_SECRET_KEY } from "~/lib/lock/lock-settings";
+import type { BaseServices } from "./create-base-services";
 
 /**
  * Deletes everything that the app has stored. The key-value store goes first, because a launch that

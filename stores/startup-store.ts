@@ -1,8 +1,8 @@
 import { createStore } from "zustand/vanilla";
-import type { BaseServices } from "./create-base-services";
-import type { LockServices } from "./create-lock-services";
-import { eraseDeviceData } from "./erase-device-data";
 import { type AppError, convertToAppError } from "~/lib/errors/app-error";
+import type { LockServices } from "~/stores/lock/create-lock-services";
+import type { BaseServices } from "./create-base-services";
+import { eraseDeviceData } from "./erase-device-data";
 
 interface StartupState {
   status: "idle" | "starting" | "ready" | "failed";

@@ -1,8 +1,8 @@
 import * as fs from "node:fs";
 import { basename, dirname, join } from "node:path";
-import { createTemporaryDirectory } from "./temporary-directory";
 import type { Download, LocalFiles } from "~/lib/local-files/local-files";
 import { sanitizeFileName } from "~/lib/local-files/sanitize-file-name";
+import { createTemporaryDirectory } from "./temporary-directory";
 
 function allocatePath(parentDirectory: string, name: string): string {
   const directoryPath = join(parentDirectory, crypto.randomUUID());

@@ -1,5 +1,5 @@
-import { waitUntil } from "./wait-until";
 import type { Services } from "~/stores/create-services";
+import { waitUntil } from "./wait-until";
 
 /** Opens a file as the browser does, and resolves once it has loaded or failed. */
 export async function openEditor(services: Services, serverId: string, path: string) {

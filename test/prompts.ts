@@ -1,5 +1,5 @@
-import { waitUntil } from "./wait-until";
 import type { Services } from "~/stores/create-services";
+import { waitUntil } from "./wait-until";
 
 export function waitForPrompt(services: Services) {
   return waitUntil(() => services.promptStore.getState().prompts[0]);

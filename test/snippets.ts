@@ -1,4 +1,3 @@
-import { waitUntil } from "./wait-until";
 import { buildPlainText } from "~/lib/snippets/output-text";
 import {
   DEFAULT_SNIPPET_SETTINGS,
@@ -7,6 +6,7 @@ import {
 } from "~/lib/snippets/snippet";
 import { isRunActive } from "~/lib/snippets/snippet-run";
 import type { Services } from "~/stores/create-services";
+import { waitUntil } from "./wait-until";
 
 export function addSnippet(services: Services, overrides: Partial<SnippetSettings> = {}): Snippet {
   const settings = { ...DEFAULT_SNIPPET_SETTINGS, title: "Uptime", command: "uptime" };

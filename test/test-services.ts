@@ -1,13 +1,13 @@
+import type { Adapters } from "~/lib/adapters";
+import { createServer, type Server } from "~/lib/servers/server";
+import { createSsh2Client } from "~/lib/ssh/ssh2-client";
+import { createServices, type Services } from "~/stores/create-services";
 import { registerCleanup } from "./cleanup";
 import { createDiskLocalFiles } from "./disk-local-files";
 import { createTestAdapters } from "./fakes/create-test-adapters";
 import { FAKE_HOST_KEY } from "./fakes/fake-ssh-client";
 import { openLoopbackSocket } from "./servers/sockets";
 import type { SshLogin } from "./servers/ssh-login";
-import type { Adapters } from "~/lib/adapters";
-import { createServer, type Server } from "~/lib/servers/server";
-import { createSsh2Client } from "~/lib/ssh/ssh2-client";
-import { createServices, type Services } from "~/stores/create-services";
 
 export const TEST_SECRET = { password: "test-password", passphrase: null };
 

@@ -1,8 +1,8 @@
 import { statSync } from "node:fs";
+import { isActiveTransfer, type Transfer, type TransferRequest } from "~/lib/files/transfer";
 import type { SshLogin } from "./servers/ssh-login";
 import { createServicesForLogin } from "./test-services";
 import { waitUntil } from "./wait-until";
-import { isActiveTransfer, type Transfer, type TransferRequest } from "~/lib/files/transfer";
 
 const TRANSFER_TIMEOUT_MS = 600_000;
 

@@ -92,8 +92,9 @@ test.describe("input", () => {
   });
 
   test("sends the keys of a hardware keyboard", async ({ page, terminal }) => {
-    for (const key of ["A", "Space", "Control+r", "Escape", "ArrowUp", "F5"])
+    for (const key of ["A", "Space", "Control+r", "Escape", "ArrowUp", "F5"]) {
       await page.keyboard.press(key);
+    }
 
     await expect.poll(terminal.getInput).toBe("A \x12\x1b\x1b[A\x1b[15~");
   });

@@ -10,8 +10,9 @@ const STORED_VALUES = { ...storedData.keyValueStore, ...storedData.secureStore }
 function openStoredData() {
   const adapters = createTestAdapters();
   for (const [storeName, values] of Object.entries(storedData)) {
-    for (const [key, value] of Object.entries(values))
+    for (const [key, value] of Object.entries(values)) {
       adapters[storeName].items.set(key, JSON.stringify(value));
+    }
   }
   return createTestServices(adapters);
 }

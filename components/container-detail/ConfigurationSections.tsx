@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StackedRow } from "./StackedRow";
 import { DetailRow } from "~/components/ui/DetailRow";
 import { ListCard } from "~/components/ui/ListCard";
 import { Section } from "~/components/ui/Section";
@@ -8,6 +7,7 @@ import { useCurrentTime } from "~/hooks/useCurrentTime";
 import { useFormatters } from "~/hooks/useFormatters";
 import type { Inspection } from "~/lib/docker/parse-inspection";
 import { MISSING_VALUE } from "~/lib/i18n/create-formatters";
+import { StackedRow } from "./StackedRow";
 
 function RowSection({ title, children }: { title: string; children: ReactElement[] }) {
   if (children.length === 0) return null;

@@ -2,7 +2,6 @@ import { useRouter } from "expo-router";
 import PackageX from "lucide-react-native/icons/package-x";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ContainerSections } from "./ContainerSections";
 import { DockerFallback } from "~/components/docker/DockerFallback";
 import { Badge } from "~/components/ui/Badge";
 import { Button } from "~/components/ui/Button";
@@ -14,6 +13,7 @@ import { useBackAfterRemoval } from "~/hooks/useBackAfterRemoval";
 import { useContainerActivity, useContainerList } from "~/hooks/useDockerHost";
 import { getContainerColor } from "~/lib/docker/container-list";
 import type { Server } from "~/lib/servers/server";
+import { ContainerSections } from "./ContainerSections";
 
 export function ContainerDetail({ server, containerId }: { server: Server; containerId: string }) {
   const { t } = useTranslation();

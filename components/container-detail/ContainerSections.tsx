@@ -1,10 +1,4 @@
 import { useCallback } from "react";
-import { ConfigurationSections } from "./ConfigurationSections";
-import { ContainerActionButtons } from "./ContainerActionButtons";
-import { DiagnosisNotice } from "./DiagnosisNotice";
-import { EnvironmentSection } from "./EnvironmentSection";
-import { LogTailSection } from "./LogTailSection";
-import { UsageSection } from "./UsageSection";
 import { StaleListNotice } from "~/components/docker/StaleListNotice";
 import { ErrorNotice } from "~/components/ui/ErrorNotice";
 import { ScrollContent } from "~/components/ui/ScrollContent";
@@ -15,6 +9,12 @@ import type { Container } from "~/lib/docker/container";
 import type { DockerClient } from "~/lib/docker/docker-client";
 import type { Server } from "~/lib/servers/server";
 import type { ConnectionTarget } from "~/lib/ssh/connection-pool";
+import { ConfigurationSections } from "./ConfigurationSections";
+import { ContainerActionButtons } from "./ContainerActionButtons";
+import { DiagnosisNotice } from "./DiagnosisNotice";
+import { EnvironmentSection } from "./EnvironmentSection";
+import { LogTailSection } from "./LogTailSection";
+import { UsageSection } from "./UsageSection";
 
 interface ContainerSectionsProps {
   server: Server;

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StackedRow } from "./StackedRow";
 import { Button } from "~/components/ui/Button";
 import { ListCard } from "~/components/ui/ListCard";
 import { Section } from "~/components/ui/Section";
 import type { Inspection } from "~/lib/docker/parse-inspection";
+import { StackedRow } from "./StackedRow";
 
 /** Its length is fixed, so that it reveals nothing about the value. */
 const MASKED_VALUE = "••••••••";

@@ -1,11 +1,11 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { ContainerFormPartProps } from "./container-form-props";
 import { Card } from "~/components/ui/Card";
 import { CodeBlock } from "~/components/ui/CodeBlock";
 import { Section } from "~/components/ui/Section";
 import { Text } from "~/components/ui/Text";
 import { buildCreateCommand, containerDraftSchema } from "~/lib/docker/container-draft";
+import type { ContainerFormPartProps } from "./container-form-props";
 
 export function CommandPreview({ form, usesSudo }: ContainerFormPartProps & { usesSudo: boolean }) {
   const { t } = useTranslation();

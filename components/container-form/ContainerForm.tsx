@@ -2,11 +2,6 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "expo-router";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { CommandPreview } from "./CommandPreview";
-import { CreationOutput } from "./CreationOutput";
-import { ImageFields } from "./ImageFields";
-import { EnvironmentFields, PortFields, VolumeFields } from "./MappingFields";
-import { StartFields } from "./StartFields";
 import { Button } from "~/components/ui/Button";
 import { ErrorNotice } from "~/components/ui/ErrorNotice";
 import { NavigationBar } from "~/components/ui/NavigationBar";
@@ -21,6 +16,11 @@ import {
   EMPTY_CONTAINER_DRAFT,
 } from "~/lib/docker/container-draft";
 import type { Server } from "~/lib/servers/server";
+import { CommandPreview } from "./CommandPreview";
+import { CreationOutput } from "./CreationOutput";
+import { ImageFields } from "./ImageFields";
+import { EnvironmentFields, PortFields, VolumeFields } from "./MappingFields";
+import { StartFields } from "./StartFields";
 
 export function ContainerForm({ server }: { server: Server }) {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { ContainerFormPartProps } from "./container-form-props";
 import { Card } from "~/components/ui/Card";
 import { Chip } from "~/components/ui/Chip";
 import { ChipRow } from "~/components/ui/ChipRow";
@@ -11,6 +10,7 @@ import { useDockerRead } from "~/hooks/useDockerRead";
 import type { DockerClient } from "~/lib/docker/docker-client";
 import { suggestImages } from "~/lib/docker/images";
 import type { ConnectionTarget } from "~/lib/ssh/connection-pool";
+import type { ContainerFormPartProps } from "./container-form-props";
 
 function listImages(dockerClient: DockerClient, target: ConnectionTarget): Promise<string[]> {
   return dockerClient.listImages(target);

@@ -1,10 +1,10 @@
 import { Controller, useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { SwitchRow } from "~/components/ui/SwitchRow";
 import { MappingRow } from "./MappingRow";
 import { MappingSection } from "./MappingSection";
 import type { ContainerFormPartProps } from "./container-form-props";
-import { SwitchRow } from "~/components/ui/SwitchRow";
 
 export function PortFields({ form }: ContainerFormPartProps) {
   const { t } = useTranslation();

@@ -2,12 +2,12 @@ import CircleMinus from "lucide-react-native/icons/circle-minus";
 import type { ReactNode } from "react";
 import { type FieldPathByValue, useFormState } from "react-hook-form";
 import { View } from "react-native";
-import type { ContainerFormPartProps } from "./container-form-props";
 import { FieldError } from "~/components/ui/FieldError";
 import { FormTextField } from "~/components/ui/FormTextField";
 import { IconButton } from "~/components/ui/IconButton";
 import { mergeClassNames } from "~/components/ui/merge-class-names";
 import type { ContainerDraftInput } from "~/lib/docker/container-draft";
+import type { ContainerFormPartProps } from "./container-form-props";
 
 interface MappingField {
   name: FieldPathByValue<ContainerDraftInput, string>;

@@ -1,12 +1,12 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { ContainerFormPartProps } from "./container-form-props";
 import { ListCard } from "~/components/ui/ListCard";
 import { ListRow } from "~/components/ui/ListRow";
 import { Section } from "~/components/ui/Section";
 import { SwitchRow } from "~/components/ui/SwitchRow";
 import { useOverlays } from "~/hooks/useOverlays";
 import { RESTART_POLICIES } from "~/lib/docker/container-draft";
+import type { ContainerFormPartProps } from "./container-form-props";
 
 export function StartFields({ form: { control } }: ContainerFormPartProps) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { useStore } from "zustand";
-import { EmptyDashboard } from "./EmptyDashboard";
-import { ServerListPane } from "./ServerListPane";
 import { ServerDetail } from "~/components/server-detail/ServerDetail";
 import { Screen } from "~/components/ui/Screen";
 import { SplitPanes } from "~/components/ui/SplitPanes";
 import { useIsWideLayout } from "~/hooks/useIsWideLayout";
 import { useServer, useServers } from "~/hooks/useServers";
 import { useServices } from "~/hooks/useServices";
+import { EmptyDashboard } from "./EmptyDashboard";
+import { ServerListPane } from "./ServerListPane";
 
 export function DashboardScreen() {
   const isWideLayout = useIsWideLayout();

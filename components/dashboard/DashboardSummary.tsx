@@ -22,10 +22,11 @@ export function DashboardSummary({ onCheckAll }: { onCheckAll(): void }) {
     useCurrentTime()
   );
 
-  if (!hasNetwork)
+  if (!hasNetwork) {
     return (
       <Text variant="secondary">{t("dashboard.summary.unchecked", { count: totalCount })}</Text>
     );
+  }
   return (
     <View className="flex-row flex-wrap gap-x-1">
       <Text variant="secondary">{t("dashboard.summary.online", { onlineCount, totalCount })}</Text>

@@ -1,11 +1,11 @@
 import { useRouter } from "expo-router";
 import ServerIcon from "lucide-react-native/icons/server";
 import { useTranslation } from "react-i18next";
-import { DashboardNotices } from "./DashboardNotices";
 import { AddServerButton } from "~/components/servers/AddServerButton";
 import { Button } from "~/components/ui/Button";
 import { EmptyState } from "~/components/ui/EmptyState";
 import { TitleBar } from "~/components/ui/TitleBar";
+import { DashboardNotices } from "./DashboardNotices";
 
 export function EmptyDashboard() {
   const { t } = useTranslation();

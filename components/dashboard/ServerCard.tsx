@@ -3,9 +3,6 @@ import SquareTerminal from "lucide-react-native/icons/square-terminal";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ServerCardMetrics } from "./ServerCardMetrics";
-import { ServerCardProblem } from "./ServerCardProblem";
-import { ServerCardSkeleton } from "./ServerCardSkeleton";
 import { CpuSparkline } from "~/components/metrics/CpuSparkline";
 import { ServerStatusBadge } from "~/components/servers/ServerStatusBadge";
 import { ServerStatusDot } from "~/components/servers/ServerStatusDot";
@@ -18,6 +15,9 @@ import { useServerMenu } from "~/hooks/useServerMenu";
 import { useServerMetrics } from "~/hooks/useServerMetrics";
 import { useServerState } from "~/hooks/useServerState";
 import { formatLogin, type Server } from "~/lib/servers/server";
+import { ServerCardMetrics } from "./ServerCardMetrics";
+import { ServerCardProblem } from "./ServerCardProblem";
+import { ServerCardSkeleton } from "./ServerCardSkeleton";
 
 const MENU_SEGMENTS = [
   { segment: "terminal", icon: SquareTerminal },

@@ -1,10 +1,10 @@
 import { FlashList, type ViewToken } from "@shopify/flash-list";
 import { useCallback, useMemo, useState } from "react";
-import { ServerCard } from "./ServerCard";
 import { RefreshIndicator } from "~/components/ui/RefreshIndicator";
 import { useContentPadding } from "~/hooks/useContentPadding";
 import { useServerPolling } from "~/hooks/useServerPolling";
 import type { Server } from "~/lib/servers/server";
+import { ServerCard } from "./ServerCard";
 
 /** A card that only passes by during a fast scroll opens no connection. */
 const VIEWABILITY_CONFIG = { minimumViewTime: 100, itemVisiblePercentThreshold: 1 };

@@ -1,13 +1,13 @@
 import HardDrive from "lucide-react-native/icons/hard-drive";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { UsageGauge } from "./UsageGauge";
 import { RateValue } from "~/components/metrics/RateValue";
 import { getUsageColor } from "~/components/metrics/usage-color";
 import { Icon } from "~/components/ui/Icon";
 import { Text } from "~/components/ui/Text";
 import { useFormatters } from "~/hooks/useFormatters";
 import { calculateMemoryPct, type MetricSample, selectMainDisk } from "~/lib/metrics/metric-sample";
+import { UsageGauge } from "./UsageGauge";
 
 export function ServerCardMetrics({ sample, isStale }: { sample: MetricSample; isStale: boolean }) {
   const { t } = useTranslation();

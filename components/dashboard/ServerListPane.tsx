@@ -1,10 +1,6 @@
 import Search from "lucide-react-native/icons/search";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { DashboardNotices } from "./DashboardNotices";
-import { DashboardSummary } from "./DashboardSummary";
-import { ServerCardList } from "./ServerCardList";
-import { ServerFilterBar } from "./ServerFilterBar";
 import { AddServerButton } from "~/components/servers/AddServerButton";
 import { IconButton } from "~/components/ui/IconButton";
 import { NoResultsState } from "~/components/ui/NoResultsState";
@@ -14,6 +10,10 @@ import { useAsyncAction } from "~/hooks/useAsyncAction";
 import { useServices } from "~/hooks/useServices";
 import { useSortedServers } from "~/hooks/useSortedServers";
 import { filterServers, listTags } from "~/lib/servers/server-list";
+import { DashboardNotices } from "./DashboardNotices";
+import { DashboardSummary } from "./DashboardSummary";
+import { ServerCardList } from "./ServerCardList";
+import { ServerFilterBar } from "./ServerFilterBar";
 
 export function ServerListPane({ selectedServerId }: { selectedServerId: string | undefined }) {
   const { t } = useTranslation();

@@ -3,7 +3,6 @@ import FolderOpen from "lucide-react-native/icons/folder-open";
 import ShieldOff from "lucide-react-native/icons/shield-off";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { DiskUsageRow } from "./DiskUsageRow";
 import { Button } from "~/components/ui/Button";
 import { Card } from "~/components/ui/Card";
 import { CopyButton } from "~/components/ui/CopyButton";
@@ -16,6 +15,7 @@ import { useFormatters } from "~/hooks/useFormatters";
 import { joinPath } from "~/lib/files/remote-path";
 import type { DiskUsage, DiskUsageEntry } from "~/lib/health/disk-usage";
 import { getDiskUsageRoute } from "~/lib/health/routes";
+import { DiskUsageRow } from "./DiskUsageRow";
 
 interface DiskUsageListProps {
   serverId: string;

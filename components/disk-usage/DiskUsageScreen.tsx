@@ -1,8 +1,6 @@
 import CircleStop from "lucide-react-native/icons/circle-stop";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import { useTranslation } from "react-i18next";
-import { DiskUsageList } from "./DiskUsageList";
-import { DiskUsageProgress } from "./DiskUsageProgress";
 import { ServerErrorState } from "~/components/servers/ServerErrorState";
 import { Badge } from "~/components/ui/Badge";
 import { Button } from "~/components/ui/Button";
@@ -14,6 +12,8 @@ import { useDiskUsage } from "~/hooks/useDiskUsage";
 import { isSudoError } from "~/lib/commands/sudo-errors";
 import { getBaseName } from "~/lib/files/remote-path";
 import type { Server } from "~/lib/servers/server";
+import { DiskUsageList } from "./DiskUsageList";
+import { DiskUsageProgress } from "./DiskUsageProgress";
 
 interface DiskUsageScreenProps {
   server: Server;

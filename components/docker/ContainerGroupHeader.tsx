@@ -1,11 +1,11 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useContainerActions } from "./useContainerActions";
 import { IconButton } from "~/components/ui/IconButton";
 import { Text } from "~/components/ui/Text";
 import { useOverlays } from "~/hooks/useOverlays";
 import { type ContainerGroup, countRunning } from "~/lib/docker/container-list";
+import { useContainerActions } from "./useContainerActions";
 
 export function ContainerGroupHeader({
   serverId,

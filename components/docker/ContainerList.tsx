@@ -1,15 +1,15 @@
 import { FlashList } from "@shopify/flash-list";
 import { View } from "react-native";
-import { ContainerGroupHeader } from "./ContainerGroupHeader";
-import { ContainerRow } from "./ContainerRow";
-import { StaleListNotice } from "./StaleListNotice";
-import { SudoToggleButton } from "./SudoToggleButton";
 import { RefreshIndicator } from "~/components/ui/RefreshIndicator";
 import { useAsyncAction } from "~/hooks/useAsyncAction";
 import { useContentPadding } from "~/hooks/useContentPadding";
 import { useServices } from "~/hooks/useServices";
 import type { ContainerListItem } from "~/lib/docker/container-list";
 import type { Server } from "~/lib/servers/server";
+import { ContainerGroupHeader } from "./ContainerGroupHeader";
+import { ContainerRow } from "./ContainerRow";
+import { StaleListNotice } from "./StaleListNotice";
+import { SudoToggleButton } from "./SudoToggleButton";
 
 /** A change of the filter must not scroll the list to follow its previous first row. */
 const FIXED_SCROLL_OFFSET = { disabled: true };
@@ -25,8 +25,9 @@ export function ContainerList({ server, items, isStale }: ContainerListProps) {
   const refresh = useAsyncAction(() => dockerHosts.getHost(server.id).refreshList(true));
 
   function renderItem({ item }: { item: ContainerListItem }) {
-    if (item.type === "header")
+    if (item.type === "header") {
       return <ContainerGroupHeader serverId={server.id} group={item.group} />;
+    }
     return (
       <ContainerRow
         serverId={server.id}

@@ -3,8 +3,6 @@ import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ContainerUsage } from "./ContainerUsage";
-import { useContainerActions } from "./useContainerActions";
 import { IconButton } from "~/components/ui/IconButton";
 import { StatusDot } from "~/components/ui/StatusDot";
 import { Text } from "~/components/ui/Text";
@@ -15,6 +13,8 @@ import { useContainerActivity } from "~/hooks/useDockerHost";
 import { useOverlays } from "~/hooks/useOverlays";
 import type { Container } from "~/lib/docker/container";
 import { getContainerColor } from "~/lib/docker/container-list";
+import { ContainerUsage } from "./ContainerUsage";
+import { useContainerActions } from "./useContainerActions";
 
 interface ContainerRowProps {
   serverId: string;

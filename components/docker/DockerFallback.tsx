@@ -1,8 +1,6 @@
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { DockerUnavailable } from "./DockerUnavailable";
-import { SudoToggleButton } from "./SudoToggleButton";
 import { NoNetworkState } from "~/components/polling/NoNetworkState";
 import { RefreshButton } from "~/components/polling/RefreshButton";
 import { EmptyState } from "~/components/ui/EmptyState";
@@ -13,6 +11,8 @@ import { useServices } from "~/hooks/useServices";
 import { isSudoError } from "~/lib/commands/sudo-errors";
 import { getUnavailableCode } from "~/lib/docker/docker-errors";
 import type { Server } from "~/lib/servers/server";
+import { DockerUnavailable } from "./DockerUnavailable";
+import { SudoToggleButton } from "./SudoToggleButton";
 
 /** Says why the containers cannot be shown. It renders `children` when nothing has failed. */
 export function DockerFallback({ server, children }: { server: Server; children: ReactNode }) {
@@ -25,8 +25,9 @@ export function DockerFallback({ server, children }: { server: Server; children:
   if (!error) return children;
 
   const unavailableCode = getUnavailableCode(error);
-  if (unavailableCode)
+  if (unavailableCode) {
     return <DockerUnavailable server={server} code={unavailableCode} details={error.message} />;
+  }
 
   const remedies = (
     <>
@@ -34,8 +35,9 @@ export function DockerFallback({ server, children }: { server: Server; children:
       {isSudoError(error) && <SudoToggleButton server={server} variant="link" />}
     </>
   );
-  if (error.code !== "sudoPasswordRequired")
+  if (error.code !== "sudoPasswordRequired") {
     return <ErrorState error={error}>{remedies}</ErrorState>;
+  }
 
   return (
     <EmptyState

@@ -3,17 +3,17 @@ import ContainerIcon from "lucide-react-native/icons/container";
 import Plus from "lucide-react-native/icons/plus";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ContainerFilterBar } from "./ContainerFilterBar";
-import { ContainerList } from "./ContainerList";
-import { ContainerListSkeleton } from "./ContainerListSkeleton";
-import { DockerFallback } from "./DockerFallback";
-import { SudoToggleButton } from "./SudoToggleButton";
 import { Button } from "~/components/ui/Button";
 import { EmptyState } from "~/components/ui/EmptyState";
 import { NoResultsState } from "~/components/ui/NoResultsState";
 import { useContainerList } from "~/hooks/useDockerHost";
 import { buildListItems, NO_CONTAINER_FILTER } from "~/lib/docker/container-list";
 import type { Server } from "~/lib/servers/server";
+import { ContainerFilterBar } from "./ContainerFilterBar";
+import { ContainerList } from "./ContainerList";
+import { ContainerListSkeleton } from "./ContainerListSkeleton";
+import { DockerFallback } from "./DockerFallback";
+import { SudoToggleButton } from "./SudoToggleButton";
 
 export function DockerSegment({ server }: { server: Server }) {
   const { t } = useTranslation();
@@ -23,12 +23,13 @@ export function DockerSegment({ server }: { server: Server }) {
   const items = useMemo(() => buildListItems(containers ?? [], filter), [containers, filter]);
   const openCreateForm = () => router.push(`/servers/${server.id}/containers/new`);
 
-  if (!containers)
+  if (!containers) {
     return (
       <DockerFallback server={server}>
         <ContainerListSkeleton />
       </DockerFallback>
     );
+  }
 
   if (containers.length === 0) {
     return (

@@ -3,7 +3,6 @@ import PowerOff from "lucide-react-native/icons/power-off";
 import ShieldOff from "lucide-react-native/icons/shield-off";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { SudoToggleButton } from "./SudoToggleButton";
 import { Button } from "~/components/ui/Button";
 import { CodeBlock } from "~/components/ui/CodeBlock";
 import { EmptyState } from "~/components/ui/EmptyState";
@@ -13,6 +12,7 @@ import { useServices } from "~/hooks/useServices";
 import { buildRemedyCommand } from "~/lib/docker/docker-commands";
 import type { UnavailableCode } from "~/lib/docker/docker-errors";
 import type { Server } from "~/lib/servers/server";
+import { SudoToggleButton } from "./SudoToggleButton";
 
 const APPEARANCES = {
   dockerMissing: { icon: PackageX, color: "muted-foreground" },

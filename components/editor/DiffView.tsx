@@ -18,12 +18,13 @@ export function DiffView({ diff }: { diff: TextDiff }) {
 
   function renderRow({ type, lineNumber, text }: DiffRow, index: number) {
     if (type === "gap") return <View key={index} className="my-1.5 h-px bg-input" />;
-    if (type === "noNewline")
+    if (type === "noNewline") {
       return (
         <Text key={index} variant="caption" className="px-3">
           {t("editor.noNewline")}
         </Text>
       );
+    }
 
     const { sign, color, className } = LINE_STYLES[type];
     return (

@@ -8,7 +8,7 @@ import Undo2 from "lucide-react-native/icons/undo-2";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IconButton } from "~/components/ui/IconButton";
-import type { EditorView } from "~/stores/editor-view";
+import type { EditorView } from "~/stores/files/editor-view";
 
 const KEYS = [
   { command: "undo", icon: Undo2 },

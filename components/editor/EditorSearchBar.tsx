@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import { MatchControls } from "~/components/ui/MatchControls";
 import { SearchField } from "~/components/ui/SearchField";
 import { useBackButton } from "~/hooks/useBackButton";
-import type { EditorView } from "~/stores/editor-view";
+import type { EditorView } from "~/stores/files/editor-view";
 
 export function EditorSearchBar({ view, onClose }: { view: EditorView; onClose(): void }) {
   const { t } = useTranslation();

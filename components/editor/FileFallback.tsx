@@ -14,7 +14,7 @@ import { useErrorText } from "~/hooks/useErrorText";
 import { useServices } from "~/hooks/useServices";
 import { isSudoError } from "~/lib/commands/sudo-errors";
 import { hasErrorCode } from "~/lib/errors/app-error";
-import type { FileEditor } from "~/stores/file-editor";
+import type { FileEditor } from "~/stores/files/file-editor";
 
 /** Replaces the text of a file that is loading, has failed to load, or cannot be shown. */
 export function FileFallback({ editor }: { editor: FileEditor }) {

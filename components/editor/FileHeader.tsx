@@ -5,15 +5,15 @@ import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { useFileActions } from "./useFileActions";
 import { Button } from "~/components/ui/Button";
 import { IconButton } from "~/components/ui/IconButton";
 import { NavigationBar } from "~/components/ui/NavigationBar";
 import { useServer } from "~/hooks/useServers";
 import { formatName } from "~/lib/files/file-name";
 import { getBaseName, getParentPath } from "~/lib/files/remote-path";
-import { type FileEditor, hasUnsavedEdits } from "~/stores/file-editor";
-import type { FilePresentation } from "~/stores/open-file-store";
+import { type FileEditor, hasUnsavedEdits } from "~/stores/files/file-editor";
+import type { FilePresentation } from "~/stores/files/open-file-store";
+import { useFileActions } from "./useFileActions";
 
 interface FileHeaderProps {
   editor: FileEditor;

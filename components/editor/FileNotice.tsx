@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import { Button } from "~/components/ui/Button";
 import { Notice } from "~/components/ui/Notice";
 import { useErrorText } from "~/hooks/useErrorText";
-import type { FileEditor } from "~/stores/file-editor";
+import type { FileEditor } from "~/stores/files/file-editor";
 
 /** Says why the last save or reload failed, or why the file is read-only. */
 export function FileNotice({ editor }: { editor: FileEditor }) {

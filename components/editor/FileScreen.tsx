@@ -1,11 +1,11 @@
 import { Redirect } from "expo-router";
 import { useEffect } from "react";
 import { useStore } from "zustand";
-import { FileView } from "./FileView";
 import { Screen } from "~/components/ui/Screen";
 import { useDiscardGuard } from "~/hooks/useDiscardGuard";
 import { useServices } from "~/hooks/useServices";
-import { type FileEditor, hasUnsavedEdits } from "~/stores/file-editor";
+import { type FileEditor, hasUnsavedEdits } from "~/stores/files/file-editor";
+import { FileView } from "./FileView";
 
 function OpenFileScreen({ editor }: { editor: FileEditor }) {
   const { closeFile } = useServices().openFileStore.getState();

@@ -1,19 +1,19 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { EditorKeysBar } from "./EditorKeysBar";
-import { EditorSearchBar } from "./EditorSearchBar";
-import { FileFallback } from "./FileFallback";
-import { FileHeader } from "./FileHeader";
-import { FileNotice } from "./FileNotice";
 import { TransferCard } from "~/components/transfers/TransferCard";
 import { KeyboardSafeView } from "~/components/ui/KeyboardSafeView";
 import { useEditorView } from "~/hooks/useEditorView";
 import { useServices } from "~/hooks/useServices";
 import { getBaseName } from "~/lib/files/remote-path";
-import type { FileEditor } from "~/stores/file-editor";
-import type { FilePresentation } from "~/stores/open-file-store";
+import type { FileEditor } from "~/stores/files/file-editor";
+import type { FilePresentation } from "~/stores/files/open-file-store";
 import { getPageHtml } from "~/webview/generated/editor";
+import { EditorKeysBar } from "./EditorKeysBar";
+import { EditorSearchBar } from "./EditorSearchBar";
+import { FileFallback } from "./FileFallback";
+import { FileHeader } from "./FileHeader";
+import { FileNotice } from "./FileNotice";
 
 /** The viewer and editor of one file. Its `key` must be `editor.id`. */
 export function FileView({

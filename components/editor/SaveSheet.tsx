@@ -2,7 +2,6 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
-import { DiffView } from "./DiffView";
 import { Button } from "~/components/ui/Button";
 import { ErrorNotice } from "~/components/ui/ErrorNotice";
 import { Notice } from "~/components/ui/Notice";
@@ -12,7 +11,8 @@ import { SheetTitle } from "~/components/ui/overlays/SheetTitle";
 import { useOverlays } from "~/hooks/useOverlays";
 import { isSudoError } from "~/lib/commands/sudo-errors";
 import { formatName } from "~/lib/files/file-name";
-import type { FileEditor, SaveSource } from "~/stores/file-editor";
+import type { FileEditor, SaveSource } from "~/stores/files/file-editor";
+import { DiffView } from "./DiffView";
 
 interface SaveSheetProps {
   editor: FileEditor;

@@ -5,14 +5,14 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import TextWrap from "lucide-react-native/icons/text-wrap";
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
-import { SaveSheet } from "./SaveSheet";
 import { useCopyText } from "~/hooks/useCopyText";
 import { useDraftGuard } from "~/hooks/useOpenFile";
 import { useOverlays } from "~/hooks/useOverlays";
 import { useServices } from "~/hooks/useServices";
 import { formatName } from "~/lib/files/file-name";
 import { getBaseName } from "~/lib/files/remote-path";
-import { type FileEditor, hasUnsavedEdits, type SaveSource } from "~/stores/file-editor";
+import { type FileEditor, hasUnsavedEdits, type SaveSource } from "~/stores/files/file-editor";
+import { SaveSheet } from "./SaveSheet";
 
 export function useFileActions(editor: FileEditor) {
   const { t } = useTranslation();

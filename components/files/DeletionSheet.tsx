@@ -1,6 +1,5 @@
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
-import { NameList } from "./NameList";
 import { Button } from "~/components/ui/Button";
 import { ErrorNotice } from "~/components/ui/ErrorNotice";
 import { Headline } from "~/components/ui/Headline";
@@ -10,7 +9,8 @@ import { useFormatters } from "~/hooks/useFormatters";
 import type { DirectoryEntry } from "~/lib/files/directory-entries";
 import { MAX_COUNTED_ITEMS } from "~/lib/files/directory-tree";
 import { formatName } from "~/lib/files/file-name";
-import type { FileBrowser } from "~/stores/file-browser";
+import type { FileBrowser } from "~/stores/files/file-browser";
+import { NameList } from "./NameList";
 
 interface DeletionSheetProps {
   browser: FileBrowser;

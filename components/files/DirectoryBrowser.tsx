@@ -1,11 +1,6 @@
 import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { DirectoryContent } from "./DirectoryContent";
-import { DirectoryToolbar } from "./DirectoryToolbar";
-import { EntryRow } from "./EntryRow";
-import { SelectionToolbar } from "./SelectionToolbar";
-import { useEntryActions } from "./useEntryActions";
 import { TransferCard } from "~/components/transfers/TransferCard";
 import { SearchField } from "~/components/ui/SearchField";
 import { useBackButton } from "~/hooks/useBackButton";
@@ -14,9 +9,14 @@ import { useEntryList } from "~/hooks/useEntryList";
 import { useServices } from "~/hooks/useServices";
 import { getParentPath } from "~/lib/files/remote-path";
 import type { Server } from "~/lib/servers/server";
-import type { DirectoryState } from "~/stores/directory-store";
-import type { FileBrowser } from "~/stores/file-browser";
-import type { RemoteFile } from "~/stores/file-editor";
+import type { DirectoryState } from "~/stores/files/directory-store";
+import type { FileBrowser } from "~/stores/files/file-browser";
+import type { RemoteFile } from "~/stores/files/file-editor";
+import { DirectoryContent } from "./DirectoryContent";
+import { DirectoryToolbar } from "./DirectoryToolbar";
+import { EntryRow } from "./EntryRow";
+import { SelectionToolbar } from "./SelectionToolbar";
+import { useEntryActions } from "./useEntryActions";
 
 interface DirectoryBrowserProps {
   server: Server;

@@ -2,7 +2,6 @@ import FolderOpen from "lucide-react-native/icons/folder-open";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { DirectorySkeleton } from "./DirectorySkeleton";
 import { ServerErrorState } from "~/components/servers/ServerErrorState";
 import { Button } from "~/components/ui/Button";
 import { EmptyState } from "~/components/ui/EmptyState";
@@ -19,7 +18,8 @@ import { hasErrorCode } from "~/lib/errors/app-error";
 import type { DirectoryEntry } from "~/lib/files/directory-entries";
 import { getParentPath } from "~/lib/files/remote-path";
 import type { Server } from "~/lib/servers/server";
-import type { DirectoryState } from "~/stores/directory-store";
+import type { DirectoryState } from "~/stores/files/directory-store";
+import { DirectorySkeleton } from "./DirectorySkeleton";
 
 interface DirectoryContentProps {
   server: Server;

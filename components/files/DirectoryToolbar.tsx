@@ -11,8 +11,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { Breadcrumbs } from "./Breadcrumbs";
-import { ListOptions } from "./ListOptions";
 import { TransferSheet } from "~/components/transfers/TransferSheet";
 import { IconButton } from "~/components/ui/IconButton";
 import { Spinner } from "~/components/ui/Spinner";
@@ -20,8 +18,10 @@ import { useCopyText } from "~/hooks/useCopyText";
 import type { EntryList } from "~/hooks/useEntryList";
 import { useOverlays } from "~/hooks/useOverlays";
 import { formatName } from "~/lib/files/file-name";
-import type { FileBrowser } from "~/stores/file-browser";
-import type { RemoteFile } from "~/stores/file-editor";
+import type { FileBrowser } from "~/stores/files/file-browser";
+import type { RemoteFile } from "~/stores/files/file-editor";
+import { Breadcrumbs } from "./Breadcrumbs";
+import { ListOptions } from "./ListOptions";
 
 interface DirectoryToolbarProps {
   browser: FileBrowser;

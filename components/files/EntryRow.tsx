@@ -1,7 +1,6 @@
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ENTRY_ICONS } from "./entry-icons";
 import { IconButton } from "~/components/ui/IconButton";
 import { IconTile } from "~/components/ui/IconTile";
 import { SelectionMark } from "~/components/ui/SelectionMark";
@@ -13,6 +12,7 @@ import type { DirectoryEntry } from "~/lib/files/directory-entries";
 import { getEntryKind } from "~/lib/files/entry-kind";
 import { formatSymbolicMode } from "~/lib/files/file-mode";
 import { formatName } from "~/lib/files/file-name";
+import { ENTRY_ICONS } from "./entry-icons";
 
 interface EntryRowProps {
   entry: DirectoryEntry;
@@ -39,10 +39,11 @@ export function EntryRow({
 
   function describeEntry(): string {
     const { link, type, size, modifiedAt } = entry;
-    if (link)
+    if (link) {
       return t(link.isBroken ? "files.brokenLink" : "files.link", {
         target: formatName(link.targetPath),
       });
+    }
 
     const date = dateFormatter.formatShortDate(modifiedAt);
     return type === "file" ? `${formatters.formatBytes(size)} · ${date}` : date;

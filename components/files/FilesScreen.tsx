@@ -4,9 +4,6 @@ import Folder from "lucide-react-native/icons/folder";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
-import { DirectoryBrowser } from "./DirectoryBrowser";
-import { FilesTitleBar } from "./FilesTitleBar";
-import { NewEntryButton } from "./NewEntryButton";
 import { FileView } from "~/components/editor/FileView";
 import { AddServerButton } from "~/components/servers/AddServerButton";
 import { EmptyState } from "~/components/ui/EmptyState";
@@ -17,6 +14,9 @@ import { useIsWideLayout } from "~/hooks/useIsWideLayout";
 import { useOpenFile } from "~/hooks/useOpenFile";
 import { useServer, useServers } from "~/hooks/useServers";
 import { useServices } from "~/hooks/useServices";
+import { DirectoryBrowser } from "./DirectoryBrowser";
+import { FilesTitleBar } from "./FilesTitleBar";
+import { NewEntryButton } from "./NewEntryButton";
 
 export function FilesScreen() {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
-import { DirectoryBrowser } from "./DirectoryBrowser";
-import { NewEntryButton } from "./NewEntryButton";
 import { ContentColumn } from "~/components/ui/ContentColumn";
 import { useOpenFile } from "~/hooks/useOpenFile";
 import type { Server } from "~/lib/servers/server";
+import { DirectoryBrowser } from "./DirectoryBrowser";
+import { NewEntryButton } from "./NewEntryButton";
 
 export function FilesSegment({ server }: { server: Server }) {
   const openFile = useOpenFile("screen");

@@ -4,13 +4,13 @@ import Plus from "lucide-react-native/icons/plus";
 import Upload from "lucide-react-native/icons/upload";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
-import { NameList } from "./NameList";
 import { IconButton } from "~/components/ui/IconButton";
 import { useOverlays } from "~/hooks/useOverlays";
 import { useServices } from "~/hooks/useServices";
 import { formatName, validateFileName } from "~/lib/files/file-name";
 import { joinPath } from "~/lib/files/remote-path";
-import type { RemoteFile } from "~/stores/file-editor";
+import type { RemoteFile } from "~/stores/files/file-editor";
+import { NameList } from "./NameList";
 
 interface NewEntryButtonProps {
   serverId: string;

@@ -4,12 +4,12 @@ import Trash from "lucide-react-native/icons/trash";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { EntryActions } from "./useEntryActions";
 import { IconButton } from "~/components/ui/IconButton";
 import { Text } from "~/components/ui/Text";
 import type { EntryList } from "~/hooks/useEntryList";
 import { useFormatters } from "~/hooks/useFormatters";
 import { isRegularFile } from "~/lib/files/directory-entries";
+import type { EntryActions } from "./useEntryActions";
 
 export function SelectionToolbar({ list, actions }: { list: EntryList; actions: EntryActions }) {
   const { t } = useTranslation();

@@ -5,9 +5,6 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Shield from "lucide-react-native/icons/shield";
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
-import { DeletionSheet } from "./DeletionSheet";
-import { FileDetails } from "./FileDetails";
-import { PermissionEditor } from "./PermissionEditor";
 import { SheetTitle } from "~/components/ui/overlays/SheetTitle";
 import { useCopyText } from "~/hooks/useCopyText";
 import type { EntryList } from "~/hooks/useEntryList";
@@ -15,8 +12,11 @@ import { useOverlays } from "~/hooks/useOverlays";
 import { useServices } from "~/hooks/useServices";
 import { type DirectoryEntry, isDirectory, isRegularFile } from "~/lib/files/directory-entries";
 import { formatName, validateFileName } from "~/lib/files/file-name";
-import type { FileBrowser } from "~/stores/file-browser";
-import type { RemoteFile } from "~/stores/file-editor";
+import type { FileBrowser } from "~/stores/files/file-browser";
+import type { RemoteFile } from "~/stores/files/file-editor";
+import { DeletionSheet } from "./DeletionSheet";
+import { FileDetails } from "./FileDetails";
+import { PermissionEditor } from "./PermissionEditor";
 
 export type EntryActions = ReturnType<typeof useEntryActions>;
 

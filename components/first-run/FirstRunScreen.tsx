@@ -1,7 +1,7 @@
 import { useState } from "react";
+import { Screen } from "~/components/ui/Screen";
 import { ProtectionStep } from "./ProtectionStep";
 import { WelcomeStep } from "./WelcomeStep";
-import { Screen } from "~/components/ui/Screen";
 
 export function FirstRunScreen() {
   const [step, setStep] = useState<"welcome" | "protection">("welcome");

@@ -1,7 +1,6 @@
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StepLayout } from "./StepLayout";
 import { BiometricsRow } from "~/components/lock/BiometricsRow";
 import { type PinEditMode, PinEditor } from "~/components/lock/PinEditor";
 import { PinRow } from "~/components/lock/PinRow";
@@ -13,6 +12,7 @@ import { useLockState } from "~/hooks/useLockState";
 import { useOverlays } from "~/hooks/useOverlays";
 import { useSettings } from "~/hooks/useSettings";
 import { isLockEnabled } from "~/lib/lock/lock-settings";
+import { StepLayout } from "./StepLayout";
 
 export function ProtectionStep({ onBack }: { onBack(): void }) {
   const { t } = useTranslation();

@@ -3,12 +3,12 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import SquareTerminal from "lucide-react-native/icons/square-terminal";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { StepLayout } from "./StepLayout";
 import { AppIdentity } from "~/components/root/AppIdentity";
 import { LanguageRow } from "~/components/settings/LanguageRow";
 import { Button } from "~/components/ui/Button";
 import { Card } from "~/components/ui/Card";
 import { ListRow } from "~/components/ui/ListRow";
+import { StepLayout } from "./StepLayout";
 
 const FEATURES = [
   { name: "monitor", icon: Activity, color: "primary" },

@@ -1,6 +1,5 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { KeyActionList } from "./KeyActionList";
 import { FingerprintCard } from "~/components/prompts/FingerprintCard";
 import { ServerPicker } from "~/components/servers/ServerPicker";
 import { CodeBlock } from "~/components/ui/CodeBlock";
@@ -10,6 +9,7 @@ import { Section } from "~/components/ui/Section";
 import { useServers } from "~/hooks/useServers";
 import { useServices } from "~/hooks/useServices";
 import { formatPublicKeyLine, listServersUsingKey, type SshKey } from "~/lib/keys/ssh-key";
+import { KeyActionList } from "./KeyActionList";
 
 export function KeyDetail({ sshKey }: { sshKey: SshKey }) {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import KeyRound from "lucide-react-native/icons/key-round";
 import ServerIcon from "lucide-react-native/icons/server";
 import { useTranslation } from "react-i18next";
-import { KeySwitchOffer } from "./KeySwitchOffer";
 import { AddServerButton } from "~/components/servers/AddServerButton";
 import { ServerPicker } from "~/components/servers/ServerPicker";
 import { EmptyState } from "~/components/ui/EmptyState";
@@ -16,6 +15,7 @@ import { useServers } from "~/hooks/useServers";
 import { useServices } from "~/hooks/useServices";
 import type { SshKey } from "~/lib/keys/ssh-key";
 import { formatLogin, type Server } from "~/lib/servers/server";
+import { KeySwitchOffer } from "./KeySwitchOffer";
 
 export function KeyInstallation({ sshKey }: { sshKey: SshKey }) {
   const { t } = useTranslation();

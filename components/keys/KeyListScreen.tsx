@@ -2,8 +2,6 @@ import { useRouter } from "expo-router";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
-import { getKeyRowProps } from "./get-key-row-props";
-import { useKeyCreation } from "./useKeyCreation";
 import { Button } from "~/components/ui/Button";
 import { EmptyState } from "~/components/ui/EmptyState";
 import { IconButton } from "~/components/ui/IconButton";
@@ -15,6 +13,8 @@ import { ScrollContent } from "~/components/ui/ScrollContent";
 import { useKeys } from "~/hooks/useKeys";
 import { useOverlays } from "~/hooks/useOverlays";
 import type { SshKey } from "~/lib/keys/ssh-key";
+import { getKeyRowProps } from "./get-key-row-props";
+import { useKeyCreation } from "./useKeyCreation";
 
 export function KeyListScreen() {
   const { t } = useTranslation();

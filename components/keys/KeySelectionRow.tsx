@@ -1,8 +1,6 @@
 import KeyRound from "lucide-react-native/icons/key-round";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { getKeyRowProps } from "./get-key-row-props";
-import { useKeyCreation } from "./useKeyCreation";
 import { Button } from "~/components/ui/Button";
 import { ChoiceRow } from "~/components/ui/ChoiceRow";
 import { ListCard } from "~/components/ui/ListCard";
@@ -11,6 +9,8 @@ import { SheetTitle } from "~/components/ui/overlays/SheetTitle";
 import { useKey, useKeys } from "~/hooks/useKeys";
 import { useOverlays } from "~/hooks/useOverlays";
 import type { SshKey } from "~/lib/keys/ssh-key";
+import { getKeyRowProps } from "./get-key-row-props";
+import { useKeyCreation } from "./useKeyCreation";
 
 interface KeySelectionProps {
   keyId: string | null;

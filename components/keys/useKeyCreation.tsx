@@ -1,12 +1,12 @@
 import FileKey from "lucide-react-native/icons/file-key";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { useTranslation } from "react-i18next";
-import { KeyImportForm } from "./KeyImportForm";
 import { APP_NAME } from "~/components/root/AppIdentity";
 import { type MenuItem, useOverlays } from "~/hooks/useOverlays";
 import { useServices } from "~/hooks/useServices";
 import { keyNameField, type SshKey } from "~/lib/keys/ssh-key";
 import { getValidationMessage } from "~/lib/validation/fields";
+import { KeyImportForm } from "./KeyImportForm";
 
 /** Returns the two ways to add a key. Each opens a sheet, so the current screen keeps its state. */
 export function useKeyCreation(onAdded: (sshKey: SshKey) => void) {

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { BIOMETRIC_ICONS } from "./biometric-icons";
 import { SwitchRow } from "~/components/ui/SwitchRow";
 import { useLockState } from "~/hooks/useLockState";
 import { useOverlays } from "~/hooks/useOverlays";
 import { useServices } from "~/hooks/useServices";
+import { BIOMETRIC_ICONS } from "./biometric-icons";
 
 export function BiometricsRow() {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { Fragment, type ReactNode, useEffect } from "react";
 import { Keyboard, Platform, View } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
-import { LockScreen } from "./LockScreen";
 import { OverlayHost } from "~/components/ui/overlays/OverlayHost";
 import { useAppStatus } from "~/hooks/useAppStatus";
 import { InertContext } from "~/hooks/useIsInert";
 import { useLockState } from "~/hooks/useLockState";
 import { useServices } from "~/hooks/useServices";
 import { isLockEnabled } from "~/lib/lock/lock-settings";
+import { LockScreen } from "./LockScreen";
 
 /** iOS presents the share sheet and the file picker above the root view, in the same window. */
 const WindowOverlay = Platform.OS === "ios" ? FullWindowOverlay : Fragment;

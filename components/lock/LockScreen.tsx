@@ -2,8 +2,6 @@ import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler } from "react-native";
-import { PinCheck } from "./PinCheck";
-import { BIOMETRIC_ICONS } from "./biometric-icons";
 import { Button } from "~/components/ui/Button";
 import { EmptyState } from "~/components/ui/EmptyState";
 import { Screen } from "~/components/ui/Screen";
@@ -13,6 +11,8 @@ import { useDataErasure } from "~/hooks/useDataErasure";
 import { useLockState } from "~/hooks/useLockState";
 import { useOverlays } from "~/hooks/useOverlays";
 import { useServices } from "~/hooks/useServices";
+import { PinCheck } from "./PinCheck";
+import { BIOMETRIC_ICONS } from "./biometric-icons";
 
 export function LockScreen() {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { PinPad } from "./PinPad";
 import { Button } from "~/components/ui/Button";
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from "~/lib/lock/pin";
+import { PinPad } from "./PinPad";
 
 /** Asks for a new PIN twice. */
 export function NewPinEntry({ onConfirm }: { onConfirm(pin: string): void }) {

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { PinPad, type PinPadProps } from "./PinPad";
 import { useLockState } from "~/hooks/useLockState";
 import { useOverlays } from "~/hooks/useOverlays";
 import { calculateLockoutSec, countRemainingAttempts, formatCountdown } from "~/lib/lock/pin";
+import { PinPad, type PinPadProps } from "./PinPad";
 
 interface PinCheckProps extends Pick<PinPadProps, "title" | "cornerKey" | "footer"> {
   /** Called when the last digit is entered. Resolves to whether the PIN is right. */

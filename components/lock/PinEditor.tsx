@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { NewPinEntry } from "./NewPinEntry";
-import { PinCheck } from "./PinCheck";
 import { useLockState } from "~/hooks/useLockState";
 import { useOverlays } from "~/hooks/useOverlays";
 import { useServices } from "~/hooks/useServices";
+import { NewPinEntry } from "./NewPinEntry";
+import { PinCheck } from "./PinCheck";
 
 export type PinEditMode = "set" | "change" | "remove";
 

@@ -2,12 +2,12 @@ import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { AccessibilityInfo, ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { PinDots } from "./PinDots";
-import { type IconKey, PinKeypad } from "./PinKeypad";
 import { Headline } from "~/components/ui/Headline";
 import { Text } from "~/components/ui/Text";
 import { mergeClassNames } from "~/components/ui/merge-class-names";
 import { useContentPadding } from "~/hooks/useContentPadding";
+import { PinDots } from "./PinDots";
+import { type IconKey, PinKeypad } from "./PinKeypad";
 
 /** The safe area's height, in points, that each layout needs below a navigation bar. */
 const MIN_HEIGHTS = { withIcon: 745, withLargeKeys: 635, singleColumn: 550 };

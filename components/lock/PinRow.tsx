@@ -2,10 +2,10 @@ import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import LockKeyholeOpen from "lucide-react-native/icons/lock-keyhole-open";
 import Pencil from "lucide-react-native/icons/pencil";
 import { useTranslation } from "react-i18next";
-import type { PinEditMode } from "./PinEditor";
 import { ListRow } from "~/components/ui/ListRow";
 import { useLockState } from "~/hooks/useLockState";
 import { useOverlays } from "~/hooks/useOverlays";
+import type { PinEditMode } from "./PinEditor";
 
 export function PinRow({ onEdit }: { onEdit(mode: PinEditMode): void }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { type ComponentProps, useMemo } from "react";
-import { StyledSpans } from "./StyledSpans";
 import { Text } from "~/components/ui/Text";
 import { parseAnsi } from "~/lib/logs/ansi";
+import { StyledSpans } from "./StyledSpans";
 
 interface AnsiTextProps extends Omit<ComponentProps<typeof Text>, "children"> {
   text: string;

@@ -1,12 +1,12 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyledSpans } from "./StyledSpans";
 import { Text } from "~/components/ui/Text";
 import { parseAnsi } from "~/lib/logs/ansi";
 import type { LogLine } from "~/lib/logs/log-buffer";
 import { highlightMatches } from "~/lib/logs/log-search";
 import { formatLogTime } from "~/lib/logs/timestamps";
 import { COLORS, getTintColor } from "~/lib/theme";
+import { StyledSpans } from "./StyledSpans";
 
 const MATCH_STYLE = { color: COLORS.foreground, backgroundColor: getTintColor("warning", 0.3) };
 const SELECTED_MATCH_STYLE = { color: COLORS.card, backgroundColor: COLORS.warning };

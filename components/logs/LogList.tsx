@@ -2,9 +2,9 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useCallback, useEffect, useRef } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { LogLineText } from "./LogLineText";
 import type { LogNavigation } from "~/hooks/useLogNavigation";
 import type { LogLine } from "~/lib/logs/log-buffer";
+import { LogLineText } from "./LogLineText";
 
 /** Distance from the end, in points, within which the list counts as scrolled to it. */
 const END_TOLERANCE = 24;

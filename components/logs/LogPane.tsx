@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { LogList } from "./LogList";
 import { Button } from "~/components/ui/Button";
 import { MAX_FONT_SCALE } from "~/components/ui/Text";
 import type { LogNavigation } from "~/hooks/useLogNavigation";
 import type { LogLine } from "~/lib/logs/log-buffer";
+import { LogList } from "./LogList";
 
 /** JetBrains Mono at 12 points. */
 const COLUMN_WIDTH = 7.2;

@@ -3,11 +3,6 @@ import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { LogEndedBar } from "./LogEndedBar";
-import { LogOptionsBar } from "./LogOptionsBar";
-import { LogPane } from "./LogPane";
-import { LogSearchBar } from "./LogSearchBar";
-import { LogSkeleton } from "./LogSkeleton";
 import { ServerErrorState } from "~/components/servers/ServerErrorState";
 import { Badge } from "~/components/ui/Badge";
 import { Button } from "~/components/ui/Button";
@@ -22,6 +17,11 @@ import { useLogStore } from "~/hooks/useLogStore";
 import { buildClipboardText, type LogLine } from "~/lib/logs/log-buffer";
 import type { LogOptions, LogSource } from "~/lib/logs/log-source";
 import type { Server } from "~/lib/servers/server";
+import { LogEndedBar } from "./LogEndedBar";
+import { LogOptionsBar } from "./LogOptionsBar";
+import { LogPane } from "./LogPane";
+import { LogSearchBar } from "./LogSearchBar";
+import { LogSkeleton } from "./LogSkeleton";
 
 const NO_LINES: LogLine[] = [];
 

@@ -1,9 +1,9 @@
 import { View } from "react-native";
 import Svg from "react-native-svg";
-import { ChartSeries } from "./ChartSeries";
-import { getUsageColor } from "./usage-color";
 import type { MetricSample } from "~/lib/metrics/metric-sample";
 import { calculateTimeAxis } from "~/lib/metrics/sample-history";
+import { ChartSeries } from "./ChartSeries";
+import { getUsageColor } from "./usage-color";
 
 const WIDTH = 76;
 const HEIGHT = 32;

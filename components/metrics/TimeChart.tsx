@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Circle, G, Line } from "react-native-svg";
-import { ChartSeries } from "./ChartSeries";
 import { Text } from "~/components/ui/Text";
 import { useCurrentTime } from "~/hooks/useCurrentTime";
 import { useFormatters } from "~/hooks/useFormatters";
@@ -11,6 +10,7 @@ import { findNearestByTime, projectPoint } from "~/lib/metrics/chart-geometry";
 import type { MetricSample } from "~/lib/metrics/metric-sample";
 import type { TimeAxis } from "~/lib/metrics/sample-history";
 import { type ColorName, COLORS } from "~/lib/theme";
+import { ChartSeries } from "./ChartSeries";
 
 const PLOT_HEIGHT = 80;
 /** Half the height of an axis label, which is centred on its grid line. */

@@ -1,12 +1,12 @@
 import Cpu from "lucide-react-native/icons/cpu";
 import { useTranslation } from "react-i18next";
-import { CoreBars } from "./CoreBars";
-import { PercentChartCard } from "./PercentChartCard";
 import type { ChartHistory } from "~/components/metrics/TimeChart";
 import { Text } from "~/components/ui/Text";
 import { useFormatters } from "~/hooks/useFormatters";
 import { MISSING_VALUE } from "~/lib/i18n/create-formatters";
 import type { MetricSample } from "~/lib/metrics/metric-sample";
+import { CoreBars } from "./CoreBars";
+import { PercentChartCard } from "./PercentChartCard";
 
 export function CpuCard({ history }: { history: ChartHistory }) {
   const { t } = useTranslation();

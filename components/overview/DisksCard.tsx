@@ -1,12 +1,12 @@
 import { useRouter } from "expo-router";
 import HardDrive from "lucide-react-native/icons/hard-drive";
 import { useTranslation } from "react-i18next";
-import { DiskRow } from "./DiskRow";
-import { MetricCard } from "./MetricCard";
 import { Badge } from "~/components/ui/Badge";
 import { Text } from "~/components/ui/Text";
 import { getDiskUsageRoute } from "~/lib/health/routes";
 import type { MetricSample } from "~/lib/metrics/metric-sample";
+import { DiskRow } from "./DiskRow";
+import { MetricCard } from "./MetricCard";
 
 interface DisksCardProps {
   serverId: string;

@@ -2,13 +2,13 @@ import { useRouter } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { describeFinding, FINDING_APPEARANCES, getNextStep } from "./describe-finding";
 import { Icon } from "~/components/ui/Icon";
 import { IconTile } from "~/components/ui/IconTile";
 import { Text } from "~/components/ui/Text";
 import { Touchable } from "~/components/ui/Touchable";
 import { useFormatters } from "~/hooks/useFormatters";
 import type { Finding } from "~/lib/health/findings";
+import { describeFinding, FINDING_APPEARANCES, getNextStep } from "./describe-finding";
 
 const ROW_CLASS_NAME = "flex-row items-center gap-3 py-3 pl-4 pr-3";
 
@@ -38,12 +38,13 @@ export function FindingRow({ serverId, finding, hasSystemd }: FindingRowProps) {
     </>
   );
 
-  if (!route)
+  if (!route) {
     return (
       <View accessible className={ROW_CLASS_NAME}>
         {content}
       </View>
     );
+  }
   return (
     <Touchable className={ROW_CLASS_NAME} onPress={() => router.push(route)}>
       {content}

@@ -3,7 +3,6 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleDashed from "lucide-react-native/icons/circle-dashed";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { FindingRow } from "./FindingRow";
 import { Icon } from "~/components/ui/Icon";
 import { ListCard } from "~/components/ui/ListCard";
 import { Text } from "~/components/ui/Text";
@@ -12,6 +11,7 @@ import { useServerMetrics } from "~/hooks/useServerMetrics";
 import { useServerState } from "~/hooks/useServerState";
 import { type HealthReport, listFindings } from "~/lib/health/findings";
 import type { Server } from "~/lib/servers/server";
+import { FindingRow } from "./FindingRow";
 
 const SUMMARY_ICONS = {
   checking: { icon: CircleDashed, color: "muted-foreground" },
@@ -48,8 +48,9 @@ export function HealthFindings({ server, health }: HealthFindingsProps) {
   if (!report || !latestSample) return <HealthSummary status="checking" />;
 
   const findings = listFindings({ report, latestSample, samples });
-  if (findings.length === 0)
+  if (findings.length === 0) {
     return <HealthSummary status={latestSample.areDisksStale ? "failed" : "healthy"} />;
+  }
 
   return (
     <ListCard>

@@ -1,10 +1,10 @@
 import Network from "lucide-react-native/icons/network";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { MetricCard } from "./MetricCard";
 import { RateValue } from "~/components/metrics/RateValue";
 import { Text } from "~/components/ui/Text";
 import type { InterfaceRate } from "~/lib/metrics/parse-network";
+import { MetricCard } from "./MetricCard";
 
 export function InterfacesCard({
   interfaces,

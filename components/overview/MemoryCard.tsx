@@ -1,6 +1,5 @@
 import MemoryStick from "lucide-react-native/icons/memory-stick";
 import { useTranslation } from "react-i18next";
-import { PercentChartCard } from "./PercentChartCard";
 import type { ChartHistory } from "~/components/metrics/TimeChart";
 import { ProgressBar } from "~/components/ui/ProgressBar";
 import { Text } from "~/components/ui/Text";
@@ -8,6 +7,7 @@ import { useFormatters } from "~/hooks/useFormatters";
 import { BYTES_PER_MEGABYTE } from "~/lib/byte-units";
 import { calculateMemoryPct, type MetricSample } from "~/lib/metrics/metric-sample";
 import { calculatePercent } from "~/lib/metrics/usage-level";
+import { PercentChartCard } from "./PercentChartCard";
 
 export function MemoryCard({ history }: { history: ChartHistory }) {
   const { t } = useTranslation();

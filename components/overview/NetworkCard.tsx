@@ -2,7 +2,6 @@ import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { MetricCard } from "./MetricCard";
 import { RateValue } from "~/components/metrics/RateValue";
 import { type ChartHistory, TimeChart } from "~/components/metrics/TimeChart";
 import { useFormatters } from "~/hooks/useFormatters";
@@ -10,6 +9,7 @@ import { BYTES_PER_KILOBYTE } from "~/lib/byte-units";
 import { selectByteUnit } from "~/lib/i18n/create-formatters";
 import { roundUpAxisMaximum } from "~/lib/metrics/chart-geometry";
 import type { MetricSample } from "~/lib/metrics/metric-sample";
+import { MetricCard } from "./MetricCard";
 
 export function NetworkCard({ history }: { history: ChartHistory }) {
   const { t } = useTranslation();

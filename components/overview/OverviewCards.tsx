@@ -1,11 +1,4 @@
 import { View } from "react-native";
-import { CpuCard } from "./CpuCard";
-import { DisksCard } from "./DisksCard";
-import { InterfacesCard } from "./InterfacesCard";
-import { MemoryCard } from "./MemoryCard";
-import { NetworkCard } from "./NetworkCard";
-import { SystemCard } from "./SystemCard";
-import { ToolsCard } from "./ToolsCard";
 import type { ChartHistory } from "~/components/metrics/TimeChart";
 import { useLayoutWidth } from "~/hooks/useLayoutWidth";
 import type { PolledResource } from "~/hooks/usePolledResource";
@@ -15,6 +8,13 @@ import type { HealthReport } from "~/lib/health/findings";
 import type { MetricSample } from "~/lib/metrics/metric-sample";
 import { calculateTimeAxis } from "~/lib/metrics/sample-history";
 import type { Server } from "~/lib/servers/server";
+import { CpuCard } from "./CpuCard";
+import { DisksCard } from "./DisksCard";
+import { InterfacesCard } from "./InterfacesCard";
+import { MemoryCard } from "./MemoryCard";
+import { NetworkCard } from "./NetworkCard";
+import { SystemCard } from "./SystemCard";
+import { ToolsCard } from "./ToolsCard";
 
 const MIN_TWO_COLUMN_WIDTH = 600;
 

@@ -1,10 +1,6 @@
 import Activity from "lucide-react-native/icons/activity";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
-import { HealthFindings } from "./HealthFindings";
-import { OverviewCards } from "./OverviewCards";
-import { OverviewSkeleton } from "./OverviewSkeleton";
-import { StaleDataNotice } from "./StaleDataNotice";
 import { NoNetworkState } from "~/components/polling/NoNetworkState";
 import { ServerRemedyButton } from "~/components/servers/ServerRemedyButton";
 import { EmptyState } from "~/components/ui/EmptyState";
@@ -17,6 +13,10 @@ import { useServerMetrics } from "~/hooks/useServerMetrics";
 import { useServerState } from "~/hooks/useServerState";
 import { useServices } from "~/hooks/useServices";
 import type { Server } from "~/lib/servers/server";
+import { HealthFindings } from "./HealthFindings";
+import { OverviewCards } from "./OverviewCards";
+import { OverviewSkeleton } from "./OverviewSkeleton";
+import { StaleDataNotice } from "./StaleDataNotice";
 
 export function OverviewSegment({ server }: { server: Server }) {
   const { t } = useTranslation();

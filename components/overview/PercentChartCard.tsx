@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { MetricCard, type MetricCardProps } from "./MetricCard";
 import { PercentValue } from "~/components/metrics/PercentValue";
 import { type ChartHistory, TimeChart } from "~/components/metrics/TimeChart";
 import { getUsageColor } from "~/components/metrics/usage-color";
 import { useFormatters } from "~/hooks/useFormatters";
 import type { MetricSample } from "~/lib/metrics/metric-sample";
+import { MetricCard, type MetricCardProps } from "./MetricCard";
 
 interface PercentChartCardProps extends Pick<MetricCardProps, "icon" | "color" | "title"> {
   history: ChartHistory;

@@ -2,9 +2,6 @@ import Search from "lucide-react-native/icons/search";
 import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { PolledListSkeleton } from "./PolledListSkeleton";
-import { ResourceFallback } from "./ResourceFallback";
-import { StaleContentNotice } from "./StaleContentNotice";
 import { ChipRow } from "~/components/ui/ChipRow";
 import { ContentColumn } from "~/components/ui/ContentColumn";
 import { IconButton } from "~/components/ui/IconButton";
@@ -16,6 +13,9 @@ import { VirtualListCard } from "~/components/ui/VirtualListCard";
 import { useAsyncAction } from "~/hooks/useAsyncAction";
 import type { PolledResource } from "~/hooks/usePolledResource";
 import type { Server } from "~/lib/servers/server";
+import { PolledListSkeleton } from "./PolledListSkeleton";
+import { ResourceFallback } from "./ResourceFallback";
+import { StaleContentNotice } from "./StaleContentNotice";
 
 interface PolledListScreenProps<Item> {
   server: Server;

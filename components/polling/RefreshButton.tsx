@@ -16,8 +16,9 @@ export function RefreshButton({ server, error, onRefresh, ...buttonProps }: Refr
   const { t } = useTranslation();
   const refresh = useAsyncAction(() => onRefresh(true));
 
-  if (isBlockingError(error))
+  if (isBlockingError(error)) {
     return <ServerRemedyButton {...buttonProps} server={server} onConnected={refresh.run} />;
+  }
 
   const label = t(error.code === "sudoPasswordRequired" ? "common.enterPassword" : "common.retry");
   return <Button {...buttonProps} label={label} isBusy={refresh.isRunning} onPress={refresh.run} />;

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
-import { NoNetworkState } from "./NoNetworkState";
-import { RefreshButton } from "./RefreshButton";
 import { ErrorState } from "~/components/ui/ErrorState";
 import { useAppStatus } from "~/hooks/useAppStatus";
 import type { PolledResource } from "~/hooks/usePolledResource";
 import type { Server } from "~/lib/servers/server";
+import { NoNetworkState } from "./NoNetworkState";
+import { RefreshButton } from "./RefreshButton";
 
 interface ResourceFallbackProps {
   server: Server;

@@ -1,6 +1,5 @@
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTranslation } from "react-i18next";
-import { RefreshButton } from "./RefreshButton";
 import { ErrorNotice } from "~/components/ui/ErrorNotice";
 import { Notice } from "~/components/ui/Notice";
 import { Text } from "~/components/ui/Text";
@@ -9,6 +8,7 @@ import { useCurrentTime } from "~/hooks/useCurrentTime";
 import { useFormatters } from "~/hooks/useFormatters";
 import type { PolledResource } from "~/hooks/usePolledResource";
 import type { Server } from "~/lib/servers/server";
+import { RefreshButton } from "./RefreshButton";
 
 interface StaleContentNoticeProps {
   server: Server;

@@ -2,8 +2,6 @@ import Cpu from "lucide-react-native/icons/cpu";
 import MemoryStick from "lucide-react-native/icons/memory-stick";
 import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ProcessRow } from "./ProcessRow";
-import { useProcessActions } from "./useProcessActions";
 import { PolledListScreen } from "~/components/polling/PolledListScreen";
 import { Chip } from "~/components/ui/Chip";
 import { usePolledResource } from "~/hooks/usePolledResource";
@@ -12,6 +10,8 @@ import type { RemoteProcess } from "~/lib/processes/parse-processes";
 import { PROCESS_ORDERS, type ProcessOrder, selectProcesses } from "~/lib/processes/process-list";
 import { createProcessReader } from "~/lib/processes/process-reader";
 import type { Server } from "~/lib/servers/server";
+import { ProcessRow } from "./ProcessRow";
+import { useProcessActions } from "./useProcessActions";
 
 const ORDER_ICONS = { cpu: Cpu, memory: MemoryStick };
 

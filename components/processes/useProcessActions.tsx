@@ -1,12 +1,12 @@
 import OctagonX from "lucide-react-native/icons/octagon-x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ProcessSheet } from "./ProcessSheet";
 import { useFailureSheet } from "~/components/servers/useFailureSheet";
 import { useOverlays } from "~/hooks/useOverlays";
 import { useServices } from "~/hooks/useServices";
 import type { RemoteProcess } from "~/lib/processes/parse-processes";
 import { type ProcessSignal, signalProcess } from "~/lib/processes/signal-process";
+import { ProcessSheet } from "./ProcessSheet";
 
 /** Opens a process's sheet, and sends the signal that the user confirms there. */
 export function useProcessActions(serverId: string, refreshAfterChange: () => Promise<void>) {

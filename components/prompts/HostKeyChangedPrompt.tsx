@@ -2,7 +2,6 @@ import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { FingerprintCard } from "./FingerprintCard";
 import { Button } from "~/components/ui/Button";
 import { Card } from "~/components/ui/Card";
 import { ChoiceRow } from "~/components/ui/ChoiceRow";
@@ -10,6 +9,7 @@ import { Headline } from "~/components/ui/Headline";
 import { SheetActions } from "~/components/ui/overlays/SheetActions";
 import { formatEndpoint } from "~/lib/servers/server";
 import type { HostKeyPrompt } from "~/stores/prompt-store";
+import { FingerprintCard } from "./FingerprintCard";
 
 export function HostKeyChangedPrompt({ prompt }: { prompt: HostKeyPrompt }) {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useTranslation } from "react-i18next";
-import { FingerprintCard } from "./FingerprintCard";
 import { Button } from "~/components/ui/Button";
 import { Headline } from "~/components/ui/Headline";
 import { SheetActions } from "~/components/ui/overlays/SheetActions";
 import { formatEndpoint } from "~/lib/servers/server";
 import type { HostKeyPrompt } from "~/stores/prompt-store";
+import { FingerprintCard } from "./FingerprintCard";
 
 export function HostKeyTrustPrompt({ prompt }: { prompt: HostKeyPrompt }) {
   const { t } = useTranslation();

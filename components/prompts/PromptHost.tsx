@@ -1,10 +1,10 @@
 import { useEffect } from "react";
 import { useStore } from "zustand";
+import { useOverlays } from "~/hooks/useOverlays";
+import { useServices } from "~/hooks/useServices";
 import { HostKeyChangedPrompt } from "./HostKeyChangedPrompt";
 import { HostKeyTrustPrompt } from "./HostKeyTrustPrompt";
 import { SecretPromptForm } from "./SecretPromptForm";
-import { useOverlays } from "~/hooks/useOverlays";
-import { useServices } from "~/hooks/useServices";
 
 /** Shows the oldest prompt of the queue as a sheet. */
 export function PromptHost() {

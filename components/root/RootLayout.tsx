@@ -5,8 +5,6 @@ import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
-import { RootStack } from "./RootStack";
-import { FONT_ASSETS } from "./font-assets";
 import { FirstRunScreen } from "~/components/first-run/FirstRunScreen";
 import { BcryptHost } from "~/components/keys/BcryptHost";
 import { LockHost } from "~/components/lock/LockHost";
@@ -17,6 +15,8 @@ import { TransferWatcher } from "~/components/transfers/TransferWatcher";
 import { OverlayHost } from "~/components/ui/overlays/OverlayHost";
 import { useServices } from "~/hooks/useServices";
 import { COLORS } from "~/lib/theme";
+import { RootStack } from "./RootStack";
+import { FONT_ASSETS } from "./font-assets";
 
 function AppContent() {
   const { settingsStore } = useServices();

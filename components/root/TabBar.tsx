@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { TABS } from "./tabs";
 import { Icon } from "~/components/ui/Icon";
 import { Text } from "~/components/ui/Text";
 import { Touchable } from "~/components/ui/Touchable";
 import { mergeClassNames } from "~/components/ui/merge-class-names";
 import { useIsWideLayout } from "~/hooks/useIsWideLayout";
+import { TABS } from "./tabs";
 
 const RAIL_TOP_MARGIN = 8;
 

@@ -1,8 +1,8 @@
 import { Tabs } from "expo-router/js-tabs";
 import { useMemo } from "react";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
-import { TabBar } from "./TabBar";
 import { useIsWideLayout } from "~/hooks/useIsWideLayout";
+import { TabBar } from "./TabBar";
 
 export function TabsLayout() {
   const isWideLayout = useIsWideLayout();

@@ -4,8 +4,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
-import { ServerSubtitle } from "./ServerSubtitle";
-import { SEGMENTS } from "./segments";
 import { ServerStatusBadge } from "~/components/servers/ServerStatusBadge";
 import { IconButton } from "~/components/ui/IconButton";
 import { NavigationBar } from "~/components/ui/NavigationBar";
@@ -15,6 +13,8 @@ import { useServerMenu } from "~/hooks/useServerMenu";
 import { useServerPolling } from "~/hooks/useServerPolling";
 import { useServices } from "~/hooks/useServices";
 import type { Server } from "~/lib/servers/server";
+import { ServerSubtitle } from "./ServerSubtitle";
+import { SEGMENTS } from "./segments";
 
 interface ServerDetailProps {
   server: Server;

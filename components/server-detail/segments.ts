@@ -4,7 +4,7 @@ import { FilesSegment } from "~/components/files/FilesSegment";
 import { OverviewSegment } from "~/components/overview/OverviewSegment";
 import { TerminalSegment } from "~/components/terminal/TerminalSegment";
 import type { Server } from "~/lib/servers/server";
-import type { ServerSegment } from "~/stores/server-selection-store";
+import type { ServerSegment } from "~/stores/servers/server-selection-store";
 
 interface SegmentDefinition {
   name: ServerSegment;

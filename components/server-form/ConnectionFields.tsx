@@ -1,12 +1,12 @@
 import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { ServerFormPartProps } from "./server-form-props";
 import { Card } from "~/components/ui/Card";
 import { FieldError } from "~/components/ui/FieldError";
 import { FormTextField } from "~/components/ui/FormTextField";
 import { Section } from "~/components/ui/Section";
 import { parseSshAddress } from "~/lib/servers/parse-ssh-address";
+import type { ServerFormPartProps } from "./server-form-props";
 
 export function ConnectionFields({ form }: ServerFormPartProps) {
   const { t } = useTranslation();

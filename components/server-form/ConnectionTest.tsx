@@ -2,13 +2,13 @@ import PlugZap from "lucide-react-native/icons/plug-zap";
 import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { ServerFormPartProps } from "./server-form-props";
 import { Button } from "~/components/ui/Button";
 import { ErrorNotice } from "~/components/ui/ErrorNotice";
 import { Notice } from "~/components/ui/Notice";
 import { useAsyncAction } from "~/hooks/useAsyncAction";
 import { useFormatters } from "~/hooks/useFormatters";
 import type { ServerFormOutput } from "~/lib/servers/server-form";
+import type { ServerFormPartProps } from "./server-form-props";
 
 const LOGIN_FIELDS = [
   "host",

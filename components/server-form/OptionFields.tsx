@@ -1,12 +1,12 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { PollIntervalRow } from "~/components/servers/PollIntervalRow";
+import { ListCard } from "~/components/ui/ListCard";
+import { Section } from "~/components/ui/Section";
 import { JumpHostRow } from "./JumpHostRow";
 import { StartupCommandRow } from "./StartupCommandRow";
 import { TagsRow } from "./TagsRow";
 import type { ServerFormPartProps } from "./server-form-props";
-import { PollIntervalRow } from "~/components/servers/PollIntervalRow";
-import { ListCard } from "~/components/ui/ListCard";
-import { Section } from "~/components/ui/Section";
 
 interface OptionFieldsProps extends ServerFormPartProps {
   savedServerId: string | undefined;

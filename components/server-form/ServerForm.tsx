@@ -5,10 +5,6 @@ import { useCallback, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
-import { ConnectionFields } from "./ConnectionFields";
-import { ConnectionTest } from "./ConnectionTest";
-import { OptionFields } from "./OptionFields";
-import { SignInFields } from "./SignInFields";
 import { Button } from "~/components/ui/Button";
 import { NavigationBar } from "~/components/ui/NavigationBar";
 import { ScrollContent } from "~/components/ui/ScrollContent";
@@ -22,7 +18,11 @@ import {
   type ServerFormOutput,
   serverFormSchema,
 } from "~/lib/servers/server-form";
-import { createServerDraft } from "~/stores/create-server-draft";
+import { createServerDraft } from "~/stores/servers/create-server-draft";
+import { ConnectionFields } from "./ConnectionFields";
+import { ConnectionTest } from "./ConnectionTest";
+import { OptionFields } from "./OptionFields";
+import { SignInFields } from "./SignInFields";
 
 interface ServerFormProps {
   title: string;

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { ServerForm } from "./ServerForm";
 import { ErrorState } from "~/components/ui/ErrorState";
 import { NavigationBar } from "~/components/ui/NavigationBar";
 import { Screen } from "~/components/ui/Screen";
@@ -9,6 +8,7 @@ import { useServerSecret } from "~/hooks/useServerSecret";
 import { useServer } from "~/hooks/useServers";
 import { useSettings } from "~/hooks/useSettings";
 import { createServerFormInput } from "~/lib/servers/server-form";
+import { ServerForm } from "./ServerForm";
 
 interface ServerFormScreenProps {
   mode: "create" | "edit";
@@ -43,8 +43,9 @@ export function ServerFormScreen({ mode, serverId }: ServerFormScreenProps) {
     sourceServer ?? { pollSec: settings.defaultPollSec },
     secret
   );
-  if (mode === "create" && sourceServer)
+  if (mode === "create" && sourceServer) {
     initialValues.name = t("common.copyName", { name: sourceServer.name });
+  }
 
   return (
     <Screen>

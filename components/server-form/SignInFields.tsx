@@ -1,13 +1,13 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { ServerFormPartProps } from "./server-form-props";
 import { KeySelectionRow } from "~/components/keys/KeySelectionRow";
 import { Card } from "~/components/ui/Card";
 import { FieldError } from "~/components/ui/FieldError";
 import { FormTextField } from "~/components/ui/FormTextField";
 import { Section } from "~/components/ui/Section";
 import { SegmentedControl } from "~/components/ui/SegmentedControl";
+import type { ServerFormPartProps } from "./server-form-props";
 
 function KeyFields({ form: { control, setValue } }: ServerFormPartProps) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { TagEditor } from "./TagEditor";
 import { Badge } from "~/components/ui/Badge";
 import { ListRow } from "~/components/ui/ListRow";
 import { Text } from "~/components/ui/Text";
 import { useOverlays } from "~/hooks/useOverlays";
+import { TagEditor } from "./TagEditor";
 
 export function TagsRow({ tags, onChange }: { tags: string[]; onChange(tags: string[]): void }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { IMPORT_STATUS_COLORS } from "./import-status-colors";
 import { Card } from "~/components/ui/Card";
 import { Text } from "~/components/ui/Text";
 import { useFormatters } from "~/hooks/useFormatters";
 import type { ImportEntry } from "~/lib/server-import/plan-import";
+import { IMPORT_STATUS_COLORS } from "./import-status-colors";
 
 const STATUSES = ["new", "duplicate", "invalid"] as const;
 

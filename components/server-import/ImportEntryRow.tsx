@@ -1,12 +1,12 @@
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { IMPORT_STATUS_COLORS } from "./import-status-colors";
 import { Badge } from "~/components/ui/Badge";
 import { Text } from "~/components/ui/Text";
 import type { ImportEntry, ImportProblem } from "~/lib/server-import/plan-import";
 import { formatLogin } from "~/lib/servers/server";
 import { isValidationKey } from "~/lib/validation/fields";
+import { IMPORT_STATUS_COLORS } from "./import-status-colors";
 
 interface ImportEntryRowProps {
   entry: ImportEntry;

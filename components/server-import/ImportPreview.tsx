@@ -1,9 +1,6 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { DefaultUsernameRow } from "./DefaultUsernameRow";
-import { ImportCounts } from "./ImportCounts";
-import { ImportEntryRow } from "./ImportEntryRow";
 import { BottomActions } from "~/components/ui/BottomActions";
 import { Button } from "~/components/ui/Button";
 import { Notice } from "~/components/ui/Notice";
@@ -14,6 +11,9 @@ import { useSettings } from "~/hooks/useSettings";
 import type { ImportSource } from "~/lib/server-import/import-source";
 import { listNewServers, planImport } from "~/lib/server-import/plan-import";
 import type { Server } from "~/lib/servers/server";
+import { DefaultUsernameRow } from "./DefaultUsernameRow";
+import { ImportCounts } from "./ImportCounts";
+import { ImportEntryRow } from "./ImportEntryRow";
 
 const MAX_OPTIONS_TEXT_LENGTH = 1000;
 

@@ -1,8 +1,6 @@
 import Download from "lucide-react-native/icons/download";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ImportKeyOffer } from "./ImportKeyOffer";
-import { ImportPreview } from "./ImportPreview";
 import { Button } from "~/components/ui/Button";
 import { EmptyState } from "~/components/ui/EmptyState";
 import { ErrorState } from "~/components/ui/ErrorState";
@@ -14,6 +12,8 @@ import { pickTextFile } from "~/lib/local-files/pick-text-file";
 import { MAX_IMPORT_BYTES } from "~/lib/server-import/import-source";
 import { parseImportFile } from "~/lib/server-import/parse-import-file";
 import type { Server } from "~/lib/servers/server";
+import { ImportKeyOffer } from "./ImportKeyOffer";
+import { ImportPreview } from "./ImportPreview";
 
 const IMPORT_FILE_LIMIT = { maxBytes: MAX_IMPORT_BYTES, errorCode: "importTooLarge" } as const;
 

@@ -1,8 +1,8 @@
-import { ServerRemedyButton } from "./ServerRemedyButton";
 import { ErrorState } from "~/components/ui/ErrorState";
 import { convertToAppError } from "~/lib/errors/app-error";
 import type { Server } from "~/lib/servers/server";
 import { isBlockingError } from "~/lib/servers/server-state";
+import { ServerRemedyButton } from "./ServerRemedyButton";
 
 interface ServerErrorStateProps {
   server: Server;
@@ -12,8 +12,9 @@ interface ServerErrorStateProps {
 
 /** An `ErrorState` for content from a server. A login problem gets its own remedy. */
 export function ServerErrorState({ server, error, onRetry }: ServerErrorStateProps) {
-  if (!isBlockingError(convertToAppError(error)))
+  if (!isBlockingError(convertToAppError(error))) {
     return <ErrorState error={error} onRetry={onRetry} />;
+  }
 
   return (
     <ErrorState error={error}>

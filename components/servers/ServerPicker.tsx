@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { ServerStatusDot } from "./ServerStatusDot";
 import { ChoiceRow } from "~/components/ui/ChoiceRow";
 import { ListRow } from "~/components/ui/ListRow";
 import { SearchableList } from "~/components/ui/SearchableList";
 import { formatLogin, type Server } from "~/lib/servers/server";
 import { filterServers } from "~/lib/servers/server-list";
+import { ServerStatusDot } from "./ServerStatusDot";
 
 interface ServerPickerProps {
   servers: Server[];

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { SERVER_STATE_COLORS } from "./server-state-colors";
 import { StatusDot } from "~/components/ui/StatusDot";
 import { useServerState } from "~/hooks/useServerState";
 import type { Server } from "~/lib/servers/server";
+import { SERVER_STATE_COLORS } from "./server-state-colors";
 
 export function ServerStatusDot({ server }: { server: Server }) {
   const { t } = useTranslation();

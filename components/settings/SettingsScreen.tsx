@@ -2,10 +2,6 @@ import { useRouter } from "expo-router";
 import Info from "lucide-react-native/icons/info";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useTranslation } from "react-i18next";
-import { DataSection } from "./DataSection";
-import { FontSizeRow } from "./FontSizeRow";
-import { LanguageRow } from "./LanguageRow";
-import { SecuritySection } from "./SecuritySection";
 import { PollIntervalRow } from "~/components/servers/PollIntervalRow";
 import { ContentColumn } from "~/components/ui/ContentColumn";
 import { ListCard } from "~/components/ui/ListCard";
@@ -15,6 +11,10 @@ import { ScrollContent } from "~/components/ui/ScrollContent";
 import { Section } from "~/components/ui/Section";
 import { TitleBar } from "~/components/ui/TitleBar";
 import { useSettings } from "~/hooks/useSettings";
+import { DataSection } from "./DataSection";
+import { FontSizeRow } from "./FontSizeRow";
+import { LanguageRow } from "./LanguageRow";
+import { SecuritySection } from "./SecuritySection";
 
 export function SettingsScreen() {
   const { t } = useTranslation();

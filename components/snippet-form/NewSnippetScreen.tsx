@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { SnippetForm } from "./SnippetForm";
 import { Screen } from "~/components/ui/Screen";
 import { useSnippet } from "~/hooks/useSnippets";
 import { DEFAULT_SNIPPET_SETTINGS } from "~/lib/snippets/snippet";
+import { SnippetForm } from "./SnippetForm";
 
 /** An empty form, or a copy of the snippet that the parameter `sourceId` names. */
 export function NewSnippetScreen() {

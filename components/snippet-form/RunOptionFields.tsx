@@ -1,10 +1,10 @@
 import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { DefaultServerRow } from "./DefaultServerRow";
 import { ListCard } from "~/components/ui/ListCard";
 import { Section } from "~/components/ui/Section";
 import { SwitchRow } from "~/components/ui/SwitchRow";
 import type { SnippetSettings } from "~/lib/snippets/snippet";
+import { DefaultServerRow } from "./DefaultServerRow";
 
 export function RunOptionFields({ control }: { control: Control<SnippetSettings> }) {
   const { t } = useTranslation();

@@ -3,7 +3,6 @@ import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { RunOptionFields } from "./RunOptionFields";
 import { Button } from "~/components/ui/Button";
 import { Card } from "~/components/ui/Card";
 import { FormTextField } from "~/components/ui/FormTextField";
@@ -13,6 +12,7 @@ import { useDiscardGuard } from "~/hooks/useDiscardGuard";
 import { useOverlays } from "~/hooks/useOverlays";
 import { useServices } from "~/hooks/useServices";
 import { snippetFormSchema, type SnippetSettings } from "~/lib/snippets/snippet";
+import { RunOptionFields } from "./RunOptionFields";
 
 interface SnippetFormProps {
   /** Undefined for a snippet that is not saved yet. */

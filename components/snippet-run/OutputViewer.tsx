@@ -3,7 +3,6 @@ import TextWrap from "lucide-react-native/icons/text-wrap";
 import { useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { CopyOutputButton } from "./CopyOutputButton";
 import { LogPane } from "~/components/logs/LogPane";
 import { LogSearchBar } from "~/components/logs/LogSearchBar";
 import { Chip } from "~/components/ui/Chip";
@@ -14,6 +13,7 @@ import { useServer } from "~/hooks/useServers";
 import { useTruncationMarker } from "~/hooks/useTruncationMarker";
 import { buildOutputLines } from "~/lib/snippets/output-text";
 import type { RunOutput } from "~/lib/snippets/run-output";
+import { CopyOutputButton } from "./CopyOutputButton";
 
 interface OutputViewerProps {
   serverId: string;

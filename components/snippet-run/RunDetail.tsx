@@ -2,10 +2,6 @@ import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { RerunActions } from "./RerunActions";
-import { RunSummary } from "./RunSummary";
-import { ServerPane } from "./ServerPane";
-import { StopButton } from "./StopButton";
 import { CommandCard } from "~/components/snippets/CommandCard";
 import { ErrorNotice } from "~/components/ui/ErrorNotice";
 import { NavigationBar } from "~/components/ui/NavigationBar";
@@ -14,7 +10,11 @@ import { useServices } from "~/hooks/useServices";
 import { describeRun } from "~/lib/snippets/describe-run";
 import type { Snippet } from "~/lib/snippets/snippet";
 import { filterResults, isRunActive, type ResultCategory } from "~/lib/snippets/snippet-run";
-import type { LiveSnapshot } from "~/stores/snippet-run-store";
+import type { LiveSnapshot } from "~/stores/snippets/snippet-run-store";
+import { RerunActions } from "./RerunActions";
+import { RunSummary } from "./RunSummary";
+import { ServerPane } from "./ServerPane";
+import { StopButton } from "./StopButton";
 
 /** The summary appears above the first pane, and must not be scrolled out of view. */
 const FIXED_SCROLL_OFFSET = { disabled: true };

@@ -4,7 +4,7 @@ import { MissingContent } from "~/components/snippets/MissingContent";
 import { SnippetScreen } from "~/components/snippets/SnippetScreen";
 import { useRunSnapshot } from "~/hooks/useSnippets";
 import type { Snippet } from "~/lib/snippets/snippet";
-import type { LiveSnapshot } from "~/stores/snippet-run-store";
+import type { LiveSnapshot } from "~/stores/snippets/snippet-run-store";
 
 interface RunScreenProps {
   children(snapshot: LiveSnapshot, snippet: Snippet): ReactNode;

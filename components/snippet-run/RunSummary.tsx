@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { CATEGORY_STYLES } from "./category-styles";
 import { Icon } from "~/components/ui/Icon";
 import { Text } from "~/components/ui/Text";
 import { Touchable } from "~/components/ui/Touchable";
@@ -8,6 +7,7 @@ import { mergeClassNames } from "~/components/ui/merge-class-names";
 import { useFormatters } from "~/hooks/useFormatters";
 import { OUTCOME_CATEGORIES } from "~/lib/snippets/describe-run";
 import { countResults, type ResultCategory, type SnippetRun } from "~/lib/snippets/snippet-run";
+import { CATEGORY_STYLES } from "./category-styles";
 
 interface RunSummaryProps {
   run: SnippetRun;

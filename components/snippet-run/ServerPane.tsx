@@ -2,11 +2,6 @@ import { useRouter } from "expo-router";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { CopyOutputButton } from "./CopyOutputButton";
-import { OutputPreview } from "./OutputPreview";
-import { ResultDuration } from "./ResultDuration";
-import { ResultNote } from "./ResultNote";
-import { CATEGORY_STYLES } from "./category-styles";
 import { Badge } from "~/components/ui/Badge";
 import { Card } from "~/components/ui/Card";
 import { Text } from "~/components/ui/Text";
@@ -14,6 +9,11 @@ import { useServer } from "~/hooks/useServers";
 import { describeResult } from "~/lib/snippets/describe-run";
 import type { RunOutput } from "~/lib/snippets/run-output";
 import { getResultCategory, type ServerResult } from "~/lib/snippets/snippet-run";
+import { CopyOutputButton } from "./CopyOutputButton";
+import { OutputPreview } from "./OutputPreview";
+import { ResultDuration } from "./ResultDuration";
+import { ResultNote } from "./ResultNote";
+import { CATEGORY_STYLES } from "./category-styles";
 
 interface ServerPaneProps {
   snippetId: string;

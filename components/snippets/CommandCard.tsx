@@ -1,11 +1,11 @@
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { CardFooterButton } from "./CardFooterButton";
 import { Badge } from "~/components/ui/Badge";
 import { Card } from "~/components/ui/Card";
 import { Text } from "~/components/ui/Text";
 import { buildPastePreview } from "~/lib/terminal/paste-text";
+import { CardFooterButton } from "./CardFooterButton";
 
 /** A command after a shell prompt. A long one is collapsed to its start. */
 export const CommandCard = memo(function CommandCard({

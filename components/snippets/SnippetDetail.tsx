@@ -4,11 +4,6 @@ import ListChecks from "lucide-react-native/icons/list-checks";
 import Play from "lucide-react-native/icons/play";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { CommandCard } from "./CommandCard";
-import { HistoryHeader } from "./HistoryHeader";
-import { HistoryRow } from "./HistoryRow";
-import { useRunLauncher } from "./useRunLauncher";
-import { useSnippetMenu } from "./useSnippetMenu";
 import { Button } from "~/components/ui/Button";
 import { IconButton } from "~/components/ui/IconButton";
 import { NavigationBar } from "~/components/ui/NavigationBar";
@@ -16,6 +11,11 @@ import { VirtualListCard } from "~/components/ui/VirtualListCard";
 import { useServer } from "~/hooks/useServers";
 import { useStoredRuns } from "~/hooks/useSnippets";
 import type { Snippet } from "~/lib/snippets/snippet";
+import { CommandCard } from "./CommandCard";
+import { HistoryHeader } from "./HistoryHeader";
+import { HistoryRow } from "./HistoryRow";
+import { useRunLauncher } from "./useRunLauncher";
+import { useSnippetMenu } from "./useSnippetMenu";
 
 /** A snippet's command, its run buttons and its history. */
 export function SnippetDetail({ snippet }: { snippet: Snippet }) {

@@ -1,10 +1,6 @@
 import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { NewSnippetButton } from "./NewSnippetButton";
-import { SnippetNotices } from "./SnippetNotices";
-import { SnippetRow } from "./SnippetRow";
-import { TemplateOffer } from "./TemplateOffer";
 import { ContentColumn } from "~/components/ui/ContentColumn";
 import { IconButton } from "~/components/ui/IconButton";
 import { NoResultsState } from "~/components/ui/NoResultsState";
@@ -15,6 +11,10 @@ import { VirtualListCard } from "~/components/ui/VirtualListCard";
 import { useSnippets } from "~/hooks/useSnippets";
 import { filterSnippets } from "~/lib/snippets/snippet";
 import { listOfferedTemplates } from "~/lib/snippets/templates";
+import { NewSnippetButton } from "./NewSnippetButton";
+import { SnippetNotices } from "./SnippetNotices";
+import { SnippetRow } from "./SnippetRow";
+import { TemplateOffer } from "./TemplateOffer";
 
 export function SnippetListScreen() {
   const { t } = useTranslation();
@@ -25,8 +25,9 @@ export function SnippetListScreen() {
 
   function renderContent() {
     const templates = listOfferedTemplates(snippets);
-    if (!query && templates.length > 0)
+    if (!query && templates.length > 0) {
       return <TemplateOffer snippets={snippets} templates={templates} />;
+    }
 
     const matchingSnippets = filterSnippets(snippets, query ?? "");
     if (matchingSnippets.length === 0) return <NoResultsState onClear={closeSearch} />;

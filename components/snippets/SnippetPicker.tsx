@@ -1,12 +1,12 @@
 import Zap from "lucide-react-native/icons/zap";
 import { useTranslation } from "react-i18next";
-import { NewSnippetButton } from "./NewSnippetButton";
 import { Headline } from "~/components/ui/Headline";
 import { ListRow } from "~/components/ui/ListRow";
 import { SearchableList } from "~/components/ui/SearchableList";
 import { SheetTitle } from "~/components/ui/overlays/SheetTitle";
 import { useSnippets } from "~/hooks/useSnippets";
 import { filterSnippets, type Snippet, summarizeCommand } from "~/lib/snippets/snippet";
+import { NewSnippetButton } from "./NewSnippetButton";
 
 interface SnippetPickerProps {
   onSelect(snippet: Snippet): void;

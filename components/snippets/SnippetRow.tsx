@@ -5,8 +5,6 @@ import Play from "lucide-react-native/icons/play";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useRunLauncher } from "./useRunLauncher";
-import { useSnippetMenu } from "./useSnippetMenu";
 import { ServerStatusDot } from "~/components/servers/ServerStatusDot";
 import { IconButton } from "~/components/ui/IconButton";
 import { Text } from "~/components/ui/Text";
@@ -14,6 +12,8 @@ import { Touchable } from "~/components/ui/Touchable";
 import { useServer } from "~/hooks/useServers";
 import { useActiveRunId } from "~/hooks/useSnippets";
 import { type Snippet, summarizeCommand } from "~/lib/snippets/snippet";
+import { useRunLauncher } from "./useRunLauncher";
+import { useSnippetMenu } from "./useSnippetMenu";
 
 export const SnippetRow = memo(function SnippetRow({ snippet }: { snippet: Snippet }) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { MissingContent } from "./MissingContent";
 import { Screen } from "~/components/ui/Screen";
 import { useSnippet } from "~/hooks/useSnippets";
 import type { Snippet } from "~/lib/snippets/snippet";
+import { MissingContent } from "./MissingContent";
 
 /** The `Screen` of a route under `snippets/[snippetId]/`. It resolves that parameter to a snippet. */
 export function SnippetScreen({

@@ -4,7 +4,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
-import { useRunLauncher } from "./useRunLauncher";
 import { AddServerButton } from "~/components/servers/AddServerButton";
 import { ServerPicker } from "~/components/servers/ServerPicker";
 import { BottomActions } from "~/components/ui/BottomActions";
@@ -18,6 +17,7 @@ import { useServers } from "~/hooks/useServers";
 import { filterServers, listTags } from "~/lib/servers/server-list";
 import type { Snippet } from "~/lib/snippets/snippet";
 import { toggleServerIds } from "~/lib/snippets/targets";
+import { useRunLauncher } from "./useRunLauncher";
 
 /** Picks the servers of one run, singly or by tag. */
 export function TargetSelection({ snippet }: { snippet: Snippet }) {

@@ -5,8 +5,6 @@ import Plus from "lucide-react-native/icons/plus";
 import Zap from "lucide-react-native/icons/zap";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { NewSnippetButton } from "./NewSnippetButton";
-import { SnippetRow } from "./SnippetRow";
 import { Headline } from "~/components/ui/Headline";
 import { Icon } from "~/components/ui/Icon";
 import { ListCard } from "~/components/ui/ListCard";
@@ -17,6 +15,8 @@ import { useOverlays } from "~/hooks/useOverlays";
 import { useServices } from "~/hooks/useServices";
 import { DEFAULT_SNIPPET_SETTINGS, type Snippet } from "~/lib/snippets/snippet";
 import type { SnippetTemplate } from "~/lib/snippets/templates";
+import { NewSnippetButton } from "./NewSnippetButton";
+import { SnippetRow } from "./SnippetRow";
 
 const TEMPLATE_ICONS = {
   uptime: { icon: Clock, iconColor: "memory" },

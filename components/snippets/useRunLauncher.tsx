@@ -1,11 +1,11 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { RunPlan } from "./RunPlan";
 import { useOverlays } from "~/hooks/useOverlays";
 import { useServices } from "~/hooks/useServices";
 import type { Snippet } from "~/lib/snippets/snippet";
 import type { SnippetRun } from "~/lib/snippets/snippet-run";
 import { needsRunConfirmation } from "~/lib/snippets/targets";
+import { RunPlan } from "./RunPlan";
 
 /** Starts a run after its confirmation, and opens its screen with `navigationMethod`. */
 export function useRunLauncher(snippet: Snippet, navigationMethod: "navigate" | "replace") {

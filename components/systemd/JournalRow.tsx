@@ -19,8 +19,9 @@ export function JournalRow({ serverId, unitName }: { serverId: string; unitName:
 
   async function openJournal(): Promise<void> {
     const usesSudo = !(await systemdClient.canReadJournal(serverId));
-    if (navigation.isFocused())
+    if (navigation.isFocused()) {
       router.push(`${getUnitRoute(serverId, unitName)}/journal?usesSudo=${usesSudo}`);
+    }
   }
 
   const { isRunning, run } = useAsyncAction(() => runAction(openJournal));

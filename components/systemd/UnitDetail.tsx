@@ -1,10 +1,6 @@
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { JournalRow } from "./JournalRow";
-import { UnitActionButtons } from "./UnitActionButtons";
-import { UnitStatusSection } from "./UnitStatusSection";
-import { getUnitColor } from "./unit-state-colors";
 import { ResourceFallback } from "~/components/polling/ResourceFallback";
 import { StaleContentNotice } from "~/components/polling/StaleContentNotice";
 import { Badge } from "~/components/ui/Badge";
@@ -21,6 +17,10 @@ import type { Server } from "~/lib/servers/server";
 import type { ConnectionTarget } from "~/lib/ssh/connection-pool";
 import { formatUnitName } from "~/lib/systemd/unit";
 import { listUnitActions } from "~/lib/systemd/unit-status";
+import { JournalRow } from "./JournalRow";
+import { UnitActionButtons } from "./UnitActionButtons";
+import { UnitStatusSection } from "./UnitStatusSection";
+import { getUnitColor } from "./unit-state-colors";
 
 export function UnitDetail({ server, unitName }: { server: Server; unitName: string }) {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { UnitRow } from "./UnitRow";
 import { PolledListScreen } from "~/components/polling/PolledListScreen";
 import { Chip } from "~/components/ui/Chip";
 import { useFormatters } from "~/hooks/useFormatters";
@@ -8,6 +7,7 @@ import { usePolledResource } from "~/hooks/usePolledResource";
 import { useServices } from "~/hooks/useServices";
 import type { Server } from "~/lib/servers/server";
 import { selectUnits, type Unit, type UnitState } from "~/lib/systemd/unit";
+import { UnitRow } from "./UnitRow";
 
 const STATE_FILTERS = [null, "failed", "running", "stopped"] as const;
 

@@ -1,12 +1,12 @@
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { getUnitColor } from "./unit-state-colors";
 import { StatusDot } from "~/components/ui/StatusDot";
 import { Text } from "~/components/ui/Text";
 import { Touchable } from "~/components/ui/Touchable";
 import { getUnitRoute } from "~/lib/health/routes";
 import { formatUnitName, type Unit } from "~/lib/systemd/unit";
+import { getUnitColor } from "./unit-state-colors";
 
 interface UnitRowProps {
   serverId: string;

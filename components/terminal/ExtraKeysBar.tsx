@@ -2,12 +2,12 @@ import { getStringAsync } from "expo-clipboard";
 import { useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { ExtraKey, type ExtraKeyProps } from "./ExtraKey";
-import type { SessionViewProps } from "./session-view-props";
 import { useLayoutWidth } from "~/hooks/useLayoutWidth";
 import { useOverlays } from "~/hooks/useOverlays";
 import type { Modifiers } from "~/lib/terminal/encode-key";
 import { getKeyRows } from "~/lib/terminal/key-layout";
+import { ExtraKey, type ExtraKeyProps } from "./ExtraKey";
+import type { SessionViewProps } from "./session-view-props";
 
 export function ExtraKeysBar({ session, view }: SessionViewProps) {
   const { runAction } = useOverlays();

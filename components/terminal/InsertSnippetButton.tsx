@@ -5,7 +5,7 @@ import { IconButton } from "~/components/ui/IconButton";
 import { useOverlays } from "~/hooks/useOverlays";
 import type { Snippet } from "~/lib/snippets/snippet";
 import { buildTerminalText } from "~/lib/snippets/terminal-text";
-import type { TerminalView } from "~/stores/terminal-view";
+import type { TerminalView } from "~/stores/terminal/terminal-view";
 
 export function InsertSnippetButton({ view }: { view: TerminalView }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "~/components/ui/Button";
 import { IconButton } from "~/components/ui/IconButton";
-import type { TerminalView } from "~/stores/terminal-view";
+import type { TerminalView } from "~/stores/terminal/terminal-view";
 
 export function SelectionBar({ view }: { view: TerminalView }) {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { SESSION_STATE_COLORS } from "./session-state-colors";
 import { ServerRemedyButton } from "~/components/servers/ServerRemedyButton";
 import { Button } from "~/components/ui/Button";
 import { ErrorDetails } from "~/components/ui/ErrorDetails";
@@ -10,7 +9,8 @@ import { useTerminalSession } from "~/hooks/useTerminalSession";
 import { isBlockingError } from "~/lib/servers/server-state";
 import { RECONNECT_DELAYS_MS } from "~/lib/terminal/session-status";
 import { getTintColor } from "~/lib/theme";
-import type { TerminalSession } from "~/stores/terminal-session";
+import type { TerminalSession } from "~/stores/terminal/terminal-session";
+import { SESSION_STATE_COLORS } from "./session-state-colors";
 
 /** Says why a session that has had a shell accepts no input, and offers a new shell. */
 export function SessionBanner({ session }: { session: TerminalSession }) {

@@ -1,9 +1,9 @@
 import { View } from "react-native";
 import { useStore } from "zustand";
-import type { SessionViewProps } from "./session-view-props";
 import { ServerErrorState } from "~/components/servers/ServerErrorState";
 import { Skeleton } from "~/components/ui/Skeleton";
 import { useTerminalSession } from "~/hooks/useTerminalSession";
+import type { SessionViewProps } from "./session-view-props";
 
 /** Covers the page until it has loaded and the session's first shell has opened. */
 export function SessionPlaceholder({ session, view }: SessionViewProps) {

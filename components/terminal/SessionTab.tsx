@@ -1,14 +1,14 @@
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
-import { SESSION_STATE_COLORS } from "./session-state-colors";
 import { Icon } from "~/components/ui/Icon";
 import { StatusDot } from "~/components/ui/StatusDot";
 import { Text } from "~/components/ui/Text";
 import { Touchable } from "~/components/ui/Touchable";
 import { mergeClassNames } from "~/components/ui/merge-class-names";
 import { useTerminalSession } from "~/hooks/useTerminalSession";
-import type { TerminalSession } from "~/stores/terminal-session";
+import type { TerminalSession } from "~/stores/terminal/terminal-session";
+import { SESSION_STATE_COLORS } from "./session-state-colors";
 
 const MAX_NAME_WIDTH = 160;
 /** The header's margins and buttons, and the tab's status dot and close button. */

@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useStore } from "zustand";
-import { SessionTab } from "./SessionTab";
 import { useServices } from "~/hooks/useServices";
+import { SessionTab } from "./SessionTab";
 
 /** The part of the previous tab that stays visible beside the active one. */
 const SCROLL_MARGIN = 36;

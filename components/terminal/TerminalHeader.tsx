@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
+import { IconButton } from "~/components/ui/IconButton";
+import { useIsShortWindow } from "~/hooks/useIsShortWindow";
 import { InsertSnippetButton } from "./InsertSnippetButton";
 import { SelectionBar } from "./SelectionBar";
 import { TerminalMenuButton } from "./TerminalMenuButton";
 import { TerminalSearchBar } from "./TerminalSearchBar";
 import type { SessionViewProps } from "./session-view-props";
-import { IconButton } from "~/components/ui/IconButton";
-import { useIsShortWindow } from "~/hooks/useIsShortWindow";
 
 export interface TerminalHeaderProps extends SessionViewProps {
   title: ReactNode;
@@ -31,8 +31,9 @@ export function TerminalHeader({ session, view, title, action }: TerminalHeaderP
   );
 
   function renderContent() {
-    if (isSearching)
+    if (isSearching) {
       return <TerminalSearchBar view={view} onClose={() => setSearchedSessionId(null)} />;
+    }
     if (hasSelection) return <SelectionBar view={view} />;
     return (
       <>

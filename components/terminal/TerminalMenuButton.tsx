@@ -4,12 +4,12 @@ import ScanText from "lucide-react-native/icons/scan-text";
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
-import { FontSizeStepper } from "./FontSizeStepper";
-import type { SessionViewProps } from "./session-view-props";
 import { IconButton } from "~/components/ui/IconButton";
 import { useOverlays } from "~/hooks/useOverlays";
 import { useTerminalSession } from "~/hooks/useTerminalSession";
 import { formatLogin } from "~/lib/servers/server";
+import { FontSizeStepper } from "./FontSizeStepper";
+import type { SessionViewProps } from "./session-view-props";
 
 export function TerminalMenuButton({
   session,

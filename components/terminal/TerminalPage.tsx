@@ -6,7 +6,7 @@ import { useOverlays } from "~/hooks/useOverlays";
 import { useServices } from "~/hooks/useServices";
 import { useSettings } from "~/hooks/useSettings";
 import { buildPastePreview } from "~/lib/terminal/paste-text";
-import type { TerminalView } from "~/stores/terminal-view";
+import type { TerminalView } from "~/stores/terminal/terminal-view";
 import { getPageHtml } from "~/webview/generated/terminal";
 
 /** The WebView that runs xterm.js. */

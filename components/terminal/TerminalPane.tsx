@@ -1,11 +1,11 @@
 import { View } from "react-native";
+import { KeyboardSafeView } from "~/components/ui/KeyboardSafeView";
+import { useTerminalView } from "~/hooks/useTerminalView";
 import { ExtraKeysBar } from "./ExtraKeysBar";
 import { SessionBanner } from "./SessionBanner";
 import { SessionPlaceholder } from "./SessionPlaceholder";
 import { TerminalHeader, type TerminalHeaderProps } from "./TerminalHeader";
 import { TerminalPage } from "./TerminalPage";
-import { KeyboardSafeView } from "~/components/ui/KeyboardSafeView";
-import { useTerminalView } from "~/hooks/useTerminalView";
 
 /** A session's header, screen and extra keys. It keeps its page when `session` changes. */
 export function TerminalPane({ session, ...headerProps }: Omit<TerminalHeaderProps, "view">) {

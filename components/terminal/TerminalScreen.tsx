@@ -1,10 +1,10 @@
 import { useStore } from "zustand";
+import { Screen } from "~/components/ui/Screen";
+import { useServices } from "~/hooks/useServices";
 import { EmptyTerminal } from "./EmptyTerminal";
 import { NewSessionButton } from "./NewSessionButton";
 import { SessionTabs } from "./SessionTabs";
 import { TerminalPane } from "./TerminalPane";
-import { Screen } from "~/components/ui/Screen";
-import { useServices } from "~/hooks/useServices";
 
 export function TerminalScreen() {
   const activeSession = useStore(useServices().terminalStore, (state) => state.activeSession);

@@ -7,7 +7,7 @@ import { MatchControls } from "~/components/ui/MatchControls";
 import { SearchField } from "~/components/ui/SearchField";
 import { useBackButton } from "~/hooks/useBackButton";
 import type { SearchDirection } from "~/lib/terminal/page-messages";
-import type { TerminalView } from "~/stores/terminal-view";
+import type { TerminalView } from "~/stores/terminal/terminal-view";
 
 /** Searches the scrollback, starting at the newest line. */
 export function TerminalSearchBar({ view, onClose }: { view: TerminalView; onClose(): void }) {

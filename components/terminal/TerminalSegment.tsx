@@ -5,15 +5,15 @@ import { useEffectEvent, useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { SessionTab } from "./SessionTab";
-import { TerminalPane } from "./TerminalPane";
 import { Button } from "~/components/ui/Button";
 import { EmptyState } from "~/components/ui/EmptyState";
 import { IconButton } from "~/components/ui/IconButton";
 import { useShowTerminal } from "~/hooks/useOpenTerminal";
 import { useServices } from "~/hooks/useServices";
 import { formatLogin, type Server } from "~/lib/servers/server";
-import { findServerSession } from "~/stores/terminal-store";
+import { findServerSession } from "~/stores/terminal/terminal-store";
+import { SessionTab } from "./SessionTab";
+import { TerminalPane } from "./TerminalPane";
 
 /** Shows the server's session, and starts one when the user selects the segment and none exists. */
 export function TerminalSegment({ server }: { server: Server }) {
@@ -25,8 +25,9 @@ export function TerminalSegment({ server }: { server: Server }) {
 
   function ensureSession(): void {
     const state = terminalStore.getState();
-    if (isFocused && !findServerSession(state, server.id))
+    if (isFocused && !findServerSession(state, server.id)) {
       state.openSession({ serverId: server.id });
+    }
   }
 
   const handleMount = useEffectEvent(ensureSession);

@@ -1,5 +1,5 @@
-import type { TerminalSession } from "~/stores/terminal-session";
-import type { TerminalView } from "~/stores/terminal-view";
+import type { TerminalSession } from "~/stores/terminal/terminal-session";
+import type { TerminalView } from "~/stores/terminal/terminal-view";
 
 export interface SessionViewProps {
   session: TerminalSession;

@@ -3,14 +3,14 @@ import Trash from "lucide-react-native/icons/trash";
 import { useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { PagedListCard } from "./PagedListCard";
 import { IconButton } from "~/components/ui/IconButton";
 import { Section } from "~/components/ui/Section";
 import { Text } from "~/components/ui/Text";
 import { useOverlays } from "~/hooks/useOverlays";
 import { useServices } from "~/hooks/useServices";
 import type { Download } from "~/lib/local-files/local-files";
-import { subscribeToTransferEnd } from "~/stores/transfer-queue";
+import { subscribeToTransferEnd } from "~/stores/files/transfer-queue";
+import { PagedListCard } from "./PagedListCard";
 
 /** The finished downloads in app storage, from this and earlier launches. */
 export function DownloadList() {

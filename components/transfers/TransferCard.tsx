@@ -2,14 +2,14 @@ import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { TransferRow } from "./TransferRow";
-import { TransferSheet } from "./TransferSheet";
 import { useAppStatus } from "~/hooks/useAppStatus";
 import { useContentPadding } from "~/hooks/useContentPadding";
 import { useOverlays } from "~/hooks/useOverlays";
 import { useServices } from "~/hooks/useServices";
 import { isActiveTransfer, selectPrimaryTransfer } from "~/lib/files/transfer";
-import { subscribeToTransferEnd } from "~/stores/transfer-queue";
+import { subscribeToTransferEnd } from "~/stores/files/transfer-queue";
+import { TransferRow } from "./TransferRow";
+import { TransferSheet } from "./TransferSheet";
 
 /** The queue's current transfer. While it is visible, a finished download opens the share sheet. */
 export function TransferCard() {
@@ -25,8 +25,9 @@ export function TransferCard() {
     return subscribeToTransferEnd(transferQueue, ({ state, opensShareSheet, localUri }) => {
       // Android refuses a second share sheet while one is open.
       const isQueueIdle = !transferQueue.getState().transfers.some(isActiveTransfer);
-      if (state === "done" && opensShareSheet && isQueueIdle)
+      if (state === "done" && opensShareSheet && isQueueIdle) {
         void runAction(() => adapters.localFiles.shareDownload(localUri));
+      }
     });
   }, [adapters, isVisible, runAction, transferQueue]);
 

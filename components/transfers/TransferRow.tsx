@@ -7,8 +7,6 @@ import Upload from "lucide-react-native/icons/upload";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { TransferProgress } from "./TransferProgress";
-import { TransferStatus } from "./TransferStatus";
 import { Icon } from "~/components/ui/Icon";
 import { IconButton } from "~/components/ui/IconButton";
 import { Text } from "~/components/ui/Text";
@@ -16,6 +14,8 @@ import { Touchable } from "~/components/ui/Touchable";
 import { useOverlays } from "~/hooks/useOverlays";
 import { useServices } from "~/hooks/useServices";
 import { getTransferName, isActiveTransfer, type Transfer } from "~/lib/files/transfer";
+import { TransferProgress } from "./TransferProgress";
+import { TransferStatus } from "./TransferStatus";
 
 interface TransferRowProps {
   transfer: Transfer;

@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
-import { DownloadList } from "./DownloadList";
-import { PagedListCard } from "./PagedListCard";
-import { TransferRow } from "./TransferRow";
 import { Button } from "~/components/ui/Button";
 import { SheetTitle } from "~/components/ui/overlays/SheetTitle";
 import { useServices } from "~/hooks/useServices";
 import { isActiveTransfer, isFinishedDownload } from "~/lib/files/transfer";
+import { DownloadList } from "./DownloadList";
+import { PagedListCard } from "./PagedListCard";
+import { TransferRow } from "./TransferRow";
 
 export function TransferSheet() {
   const { t } = useTranslation();

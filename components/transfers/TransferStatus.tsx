@@ -29,8 +29,9 @@ export function TransferStatus({
     );
   }
 
-  if (state === "queued" || state === "cancelled")
+  if (state === "queued" || state === "cancelled") {
     return <Text variant="caption">{t(`transfers.${state}`)}</Text>;
+  }
 
   const parts =
     state === "done"

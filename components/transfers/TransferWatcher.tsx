@@ -11,7 +11,7 @@ import {
   selectPrimaryTransfer,
   type Transfer,
 } from "~/lib/files/transfer";
-import { subscribeToTransferEnd } from "~/stores/transfer-queue";
+import { subscribeToTransferEnd } from "~/stores/files/transfer-queue";
 
 /** On every screen, keeps the display on during transfers and announces how the queue ended. */
 export function TransferWatcher() {
@@ -27,8 +27,9 @@ export function TransferWatcher() {
           values: { name: getTransferName(transfer) },
         });
       }
-      if (selectPrimaryTransfer(transferQueue.getState().transfers)?.state === "done")
+      if (selectPrimaryTransfer(transferQueue.getState().transfers)?.state === "done") {
         showToast(t("transfers.finished"));
+      }
     }
     return subscribeToTransferEnd(transferQueue, (transfer) =>
       runAction(() => announceResult(transfer))

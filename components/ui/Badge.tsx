@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import { Text } from "./Text";
 import { type ColorName, getTintColor } from "~/lib/theme";
+import { Text } from "./Text";
 
 export function Badge({ label, color = "primary" }: { label: string; color?: ColorName }) {
   return (

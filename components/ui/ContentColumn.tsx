@@ -1,7 +1,7 @@
 import { View, type ViewProps } from "react-native";
-import { mergeClassNames } from "./merge-class-names";
 import { SCREEN_MARGIN } from "~/hooks/useContentPadding";
 import { FORM_MAX_WIDTH } from "~/lib/theme";
+import { mergeClassNames } from "./merge-class-names";
 
 /** A centred column as wide as `ScrollContent`, for children that apply the screen margin. */
 export function ContentColumn({ className, children }: Pick<ViewProps, "className" | "children">) {

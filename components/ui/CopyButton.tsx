@@ -1,7 +1,7 @@
 import Copy from "lucide-react-native/icons/copy";
 import { useTranslation } from "react-i18next";
-import { IconButton } from "./IconButton";
 import { useCopyText } from "~/hooks/useCopyText";
+import { IconButton } from "./IconButton";
 
 export function CopyButton({ getText, label }: { getText(): string; label?: string }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import { Text } from "./Text";
 import type { ColorName } from "~/lib/theme";
+import { Text } from "./Text";
 
 interface DetailRowProps {
   label: string;

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
+import { useErrorText } from "~/hooks/useErrorText";
 import { ErrorDetails } from "./ErrorDetails";
 import { Notice } from "./Notice";
-import { useErrorText } from "~/hooks/useErrorText";
 
 /** Explains a failure beside content that stays on screen. `children` are its remedies. */
 export function ErrorNotice({ error, children }: { error: unknown; children?: ReactNode }) {

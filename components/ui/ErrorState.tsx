@@ -1,10 +1,10 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useErrorText } from "~/hooks/useErrorText";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 import { ErrorDetails } from "./ErrorDetails";
-import { useErrorText } from "~/hooks/useErrorText";
 
 interface ErrorStateProps {
   error: unknown;

@@ -1,9 +1,9 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { isValidationKey } from "~/lib/validation/fields";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
-import { isValidationKey } from "~/lib/validation/fields";
 
 /** `message` is a key under `validation` in the locale files, or text that is already translated. */
 export function FieldError({ message }: { message: string | undefined }) {

@@ -1,9 +1,9 @@
 import type { LucideIcon } from "lucide-react-native";
 import { View } from "react-native";
-import { IconHalo } from "./IconHalo";
-import { Text } from "./Text";
 import { useIsShortWindow } from "~/hooks/useIsShortWindow";
 import type { ColorName } from "~/lib/theme";
+import { IconHalo } from "./IconHalo";
+import { Text } from "./Text";
 
 export interface HeadlineProps {
   title: string;

@@ -1,10 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
 import { View } from "react-native";
+import type { ColorName } from "~/lib/theme";
 import { Icon } from "./Icon";
 import { Spinner } from "./Spinner";
 import { Touchable } from "./Touchable";
 import { mergeClassNames } from "./merge-class-names";
-import type { ColorName } from "~/lib/theme";
 
 const VARIANTS = {
   primary: { className: "bg-primary", color: "card" },

@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import { View } from "react-native";
-import { Icon } from "./Icon";
 import { type ColorName, getTintColor } from "~/lib/theme";
+import { Icon } from "./Icon";
 
 /** The large icon of an empty state or a prompt. */
 export function IconHalo({ icon, color = "primary" }: { icon: LucideIcon; color?: ColorName }) {

@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import { View } from "react-native";
-import { Icon } from "./Icon";
 import { type ColorName, getTintColor } from "~/lib/theme";
+import { Icon } from "./Icon";
 
 /** The tinted square at the start of a list row. */
 export function IconTile({ icon, color = "primary" }: { icon: LucideIcon; color?: ColorName }) {

@@ -2,11 +2,11 @@ import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { type PressableProps, View } from "react-native";
+import type { ColorName } from "~/lib/theme";
 import { Icon } from "./Icon";
 import { IconTile } from "./IconTile";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
-import type { ColorName } from "~/lib/theme";
 
 const ROW_CLASS_NAME = "min-h-14 flex-row items-center gap-3 px-4 py-2";
 

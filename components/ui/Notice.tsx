@@ -4,9 +4,9 @@ import Info from "lucide-react-native/icons/info";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { getTintColor } from "~/lib/theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
-import { getTintColor } from "~/lib/theme";
 
 export const TONES = {
   info: { icon: Info, color: "primary" },

@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import { mergeClassNames } from "./merge-class-names";
 import { type ColorName, COLORS } from "~/lib/theme";
+import { mergeClassNames } from "./merge-class-names";
 
 interface ProgressBarProps {
   /** From 0 to 100. The caller shows the value as text too. */

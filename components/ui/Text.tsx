@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
-import { mergeClassNames } from "./merge-class-names";
 import { type ColorName, COLORS } from "~/lib/theme";
+import { mergeClassNames } from "./merge-class-names";
 
 export const MAX_FONT_SCALE = 1.6;
 

@@ -3,12 +3,12 @@ import EyeOff from "lucide-react-native/icons/eye-off";
 import { type ReactNode, type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, type TextInputProps, View } from "react-native";
+import { useIsInert } from "~/hooks/useIsInert";
+import { COLORS, getTintColor } from "~/lib/theme";
 import { FieldError } from "./FieldError";
 import { IconButton } from "./IconButton";
 import { MAX_FONT_SCALE, Text } from "./Text";
 import { mergeClassNames } from "./merge-class-names";
-import { useIsInert } from "~/hooks/useIsInert";
-import { COLORS, getTintColor } from "~/lib/theme";
 
 const VERBATIM_PROPS = {
   autoCapitalize: "none",

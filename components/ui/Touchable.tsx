@@ -1,7 +1,7 @@
 import { selectionAsync } from "expo-haptics";
 import { type GestureResponderEvent, Pressable, type PressableProps } from "react-native";
-import { mergeClassNames } from "./merge-class-names";
 import { useIsInert } from "~/hooks/useIsInert";
+import { mergeClassNames } from "./merge-class-names";
 
 type PressHandler = PressableProps["onPress"];
 

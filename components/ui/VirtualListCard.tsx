@@ -1,9 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { type RefreshControlProps, View } from "react-native";
+import { useContentPadding } from "~/hooks/useContentPadding";
 import { ContentColumn } from "./ContentColumn";
 import { mergeClassNames } from "./merge-class-names";
-import { useContentPadding } from "~/hooks/useContentPadding";
 
 interface VirtualListCardProps<Item> {
   items: Item[];

@@ -2,12 +2,12 @@ import { randomUUID } from "node:crypto";
 import { createServer, type IncomingMessage } from "node:http";
 import type { Duplex } from "node:stream";
 import { type WebSocket, WebSocketServer } from "ws";
-import { createBridgeApi } from "./bridge-api";
-import { connectPeer } from "./remote-calls";
 import type { DemoLogin } from "~/dev/demo/demo-servers";
 import type { OpenSocket } from "~/lib/ssh/ssh2-client";
 import { registerCleanup } from "~/test/cleanup";
 import { listenOnLoopback } from "~/test/servers/sockets";
+import { createBridgeApi } from "./bridge-api";
+import { connectPeer } from "./remote-calls";
 
 /** The response to `GET /`. */
 export interface BridgeSession {

@@ -2,12 +2,12 @@ import { randomBytes } from "node:crypto";
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { utils } from "ssh2";
-import { createDemoHome } from "./demo-home";
-import { DEMO_HOSTS } from "./host-profiles";
-import { createSessionHandler } from "./serve-session";
 import { parseHostKey } from "~/lib/ssh/ssh2-host-key";
 import type { SshLogin } from "~/test/servers/ssh-login";
 import { parseTestKey, startSshServer } from "~/test/servers/ssh2-server";
+import { createDemoHome } from "./demo-home";
+import { DEMO_HOSTS } from "./host-profiles";
+import { createSessionHandler } from "./serve-session";
 
 const CREDENTIALS_PATH = join(__dirname, "../.local/demo-credentials.json");
 
@@ -38,7 +38,7 @@ export async function startDemoServers(firstPort: number): Promise<DemoLogin[]> 
       const { name, username, tags, isDown } = host;
       const port = firstPort + index;
       const homeDirectory = createDemoHome();
-      if (!isDown)
+      if (!isDown) {
         await startSshServer({
           port,
           password,
@@ -46,6 +46,7 @@ export async function startDemoServers(firstPort: number): Promise<DemoLogin[]> 
           authorizedKeysPath: join(homeDirectory, ".ssh/authorized_keys"),
           handleSession: createSessionHandler(host, homeDirectory),
         });
+      }
       return { name, host: `${name}.localhost`, port, username, password, hostKey, tags };
     })
   );

@@ -1,10 +1,10 @@
 import { Transform } from "node:stream";
 import type { PseudoTtyInfo, Session } from "ssh2";
+import { runSessionCommand } from "~/test/servers/run-session-command";
 import type { DemoHost } from "./host-profiles";
 import { servePty } from "./serve-pty";
 import { serveSftp } from "./serve-sftp";
 import { createSimulatedHost } from "./simulated-host";
-import { runSessionCommand } from "~/test/servers/run-session-command";
 
 /** The app sends its script as the first chunk of stdin. Later chunks are data, and pass unchanged. */
 function createScriptFilter(rewriteScript: (script: string) => string): Transform {

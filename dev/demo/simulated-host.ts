@@ -1,10 +1,10 @@
 import { mkdirSync, renameSync, writeFileSync } from "node:fs";
 import { delimiter, dirname, join } from "node:path";
+import { createTemporaryDirectory } from "~/test/temporary-directory";
 import type { DemoHost, HostProfile } from "./host-profiles";
 import { buildHealthFiles } from "./simulated-health";
 import { createMetricsSimulation } from "./simulated-metrics";
 import { createProcessSimulation } from "./simulated-processes";
-import { createTemporaryDirectory } from "~/test/temporary-directory";
 
 const STAND_IN_DIRECTORY = join(__dirname, "bin");
 const SIMULATED_PATH_PATTERN =
@@ -54,8 +54,9 @@ export function createSimulatedHost(host: DemoHost, profile: HostProfile) {
     rewriteScript(script: string): string {
       if (script.includes("*/stat")) writeProcessCounters();
       else writeFiles(generateMetricFiles());
-      if (script.includes("@@baselineStat"))
+      if (script.includes("@@baselineStat")) {
         setTimeout(writeProcessCounters, SECOND_SAMPLE_DELAY_MS);
+      }
 
       return script
         .replace(SIMULATED_PATH_PATTERN, `${rootDirectory}/$1`)

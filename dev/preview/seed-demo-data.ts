@@ -26,7 +26,8 @@ export async function seedDemoData(adapters: Adapters): Promise<void> {
       { password, passphrase: null }
     );
   }
-  for (const [id, settings] of Object.entries(DEMO_SNIPPETS))
+  for (const [id, settings] of Object.entries(DEMO_SNIPPETS)) {
     services.snippetStore.getState().saveSnippet({ ...DEFAULT_SNIPPET_SETTINGS, ...settings }, id);
+  }
   services.dispose();
 }

@@ -1,7 +1,7 @@
-import { openScriptedDocker } from "./open-scripted-docker";
 import { runCleanups } from "~/test/cleanup";
 import { openDockerSegment } from "~/test/e2e/open-docker";
 import { test } from "~/test/e2e/preview-app";
+import { openScriptedDocker } from "./open-scripted-docker";
 
 test.afterEach(runCleanups);
 

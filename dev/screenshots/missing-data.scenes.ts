@@ -1,9 +1,9 @@
-import { routeToPrivateServer } from "./route-to-private-server";
 import { START_MARKER } from "~/lib/ssh/run-script";
 import { runCleanups } from "~/test/cleanup";
 import { test } from "~/test/e2e/preview-app";
 import { replicateFirstServer } from "~/test/e2e/replicate-first-server";
 import { routeThroughProxy } from "~/test/e2e/route-through-proxy";
+import { routeToPrivateServer } from "./route-to-private-server";
 
 test.beforeEach(({ app }) => app.openPath());
 test.afterEach(runCleanups);

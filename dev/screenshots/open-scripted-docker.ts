@@ -1,10 +1,10 @@
 import { writeFileSync } from "node:fs";
 import { delimiter, join } from "node:path";
-import { routeToPrivateServer } from "./route-to-private-server";
 import { openDockerSegment } from "~/test/e2e/open-docker";
 import type { PreviewApp } from "~/test/e2e/preview-app";
 import { runSessionCommand } from "~/test/servers/run-session-command";
 import { createTemporaryDirectory } from "~/test/temporary-directory";
+import { routeToPrivateServer } from "./route-to-private-server";
 
 const SERVER_NAME = "web-01";
 const DEMO_DOCKER_PATH = join(__dirname, "../demo/bin/docker");

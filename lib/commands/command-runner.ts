@@ -1,10 +1,10 @@
 import { Buffer } from "buffer";
-import type { CommandOutcome, CommandRequest, OutputStream } from "./command";
-import { type CommandDependencies, runSupervisedCommand } from "./run-supervised-command";
 import { AppError } from "~/lib/errors/app-error";
 import type { ConnectionTarget } from "~/lib/ssh/connection-pool";
 import { DEFAULT_MAX_OUTPUT_BYTES, type ScriptResult } from "~/lib/ssh/run-script";
 import { createUtf8Decoder } from "~/lib/text/utf8";
+import type { CommandOutcome, CommandRequest, OutputStream } from "./command";
+import { type CommandDependencies, runSupervisedCommand } from "./run-supervised-command";
 
 interface StreamRequest extends CommandRequest {
   onOutput(text: string, stream: OutputStream): void;

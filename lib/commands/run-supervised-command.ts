@@ -1,12 +1,12 @@
+import { AppError } from "~/lib/errors/app-error";
+import type { ConnectionPool, ConnectionTarget } from "~/lib/ssh/connection-pool";
+import type { ChannelListener, ChannelResult, SshChannel } from "~/lib/ssh/ssh-client";
+import { encodeUtf8 } from "~/lib/text/utf8";
 import type { CommandOutcome, CommandRequest } from "./command";
 import { createOutputReader } from "./output-reader";
 import { parseSudoError } from "./sudo-errors";
 import type { PasswordResult, SudoPasswords } from "./sudo-passwords";
 import { buildSupervisedScript, STOP_REQUEST } from "./supervisor";
-import { AppError } from "~/lib/errors/app-error";
-import type { ConnectionPool, ConnectionTarget } from "~/lib/ssh/connection-pool";
-import type { ChannelListener, ChannelResult, SshChannel } from "~/lib/ssh/ssh-client";
-import { encodeUtf8 } from "~/lib/text/utf8";
 
 /** Longer than the supervisor's 2 s between SIGTERM and SIGKILL. */
 const STOP_TIMEOUT_MS = 8_000;

@@ -1,8 +1,8 @@
-import type { CommandRequest } from "./command";
 import { BYTES_PER_KILOBYTE, BYTES_PER_MEGABYTE } from "~/lib/byte-units";
 import { AppError } from "~/lib/errors/app-error";
 import { quoteShellArgument } from "~/lib/ssh/shell-quote";
 import { encodeUtf8 } from "~/lib/text/utf8";
+import type { CommandRequest } from "./command";
 
 /** The supervisor's first line on both streams. Output before it comes from rc files or sudo. */
 export const COMMAND_START_MARKER = "--hostglass-command--";

@@ -1,5 +1,8 @@
 import { getLocales } from "expo-localization";
 import QuickCrypto from "react-native-quick-crypto";
+import type { Adapters } from "~/lib/adapters";
+import { createPrivateKeyParser } from "~/lib/keys/private-key-parser";
+import { createSsh2Client } from "~/lib/ssh/ssh2-client";
 import { DeviceWebView } from "./DeviceWebView";
 import { appStateMonitor } from "./app-state-monitor";
 import { biometrics } from "./biometrics";
@@ -10,9 +13,6 @@ import { openSocket } from "./open-socket";
 import { pinCrypto } from "./pin-crypto";
 import { setScreenPrivacy } from "./screen-privacy";
 import { secureStore } from "./secure-store";
-import type { Adapters } from "~/lib/adapters";
-import { createPrivateKeyParser } from "~/lib/keys/private-key-parser";
-import { createSsh2Client } from "~/lib/ssh/ssh2-client";
 
 export function createDeviceAdapters(): Adapters {
   return {

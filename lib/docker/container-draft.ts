@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { buildDockerCommand } from "./docker-commands";
 import { portField, reportAs } from "~/lib/validation/fields";
+import { buildDockerCommand } from "./docker-commands";
 
 export const RESTART_POLICIES = ["no", "always", "unless-stopped", "on-failure"] as const;
 /** The limit of each of `ports`, `env` and `volumes`. */

@@ -1,11 +1,11 @@
+import { matchesQuery } from "~/lib/text/match-query";
+import type { ColorName } from "~/lib/theme";
 import {
   ACTIONS_BY_STATE,
   type Container,
   isFailureExitCode,
   type LifecycleAction,
 } from "./container";
-import { matchesQuery } from "~/lib/text/match-query";
-import type { ColorName } from "~/lib/theme";
 
 export interface ContainerFilter {
   isRunningOnly: boolean;

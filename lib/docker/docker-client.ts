@@ -1,3 +1,10 @@
+import { type CommandRunner, createDisconnectError } from "~/lib/commands/command-runner";
+import { AppError } from "~/lib/errors/app-error";
+import { createLogBuffer } from "~/lib/logs/log-buffer";
+import type { LogSource } from "~/lib/logs/log-source";
+import type { ConnectionPool, ConnectionTarget } from "~/lib/ssh/connection-pool";
+import { runScript, type ScriptResult } from "~/lib/ssh/run-script";
+import { SSH_TIMEOUT_MS } from "~/lib/ssh/ssh-client";
 import type { ContainerAction } from "./container";
 import { buildCreateCommand, type ContainerDraft } from "./container-draft";
 import {
@@ -14,13 +21,6 @@ import { parseImageNames } from "./images";
 import { parseContainers } from "./parse-containers";
 import { parseInspections } from "./parse-inspection";
 import { parseStats } from "./parse-stats";
-import { type CommandRunner, createDisconnectError } from "~/lib/commands/command-runner";
-import { AppError } from "~/lib/errors/app-error";
-import { createLogBuffer } from "~/lib/logs/log-buffer";
-import type { LogSource } from "~/lib/logs/log-source";
-import type { ConnectionPool, ConnectionTarget } from "~/lib/ssh/connection-pool";
-import { runScript, type ScriptResult } from "~/lib/ssh/run-script";
-import { SSH_TIMEOUT_MS } from "~/lib/ssh/ssh-client";
 
 const STATS_TIMEOUT_MS = 30_000;
 const LOG_TAIL_OPTIONS = { lineCount: 6, isFollowing: false, hasTimestamps: true };
@@ -124,8 +124,9 @@ export function createDockerClient({
 
     // A container that was created but did not start would take the name from the next attempt.
     const createdId = /^[0-9a-f]{64}$/m.exec(output.stdout)?.[0];
-    if (outcome.exitCode && createdId)
+    if (outcome.exitCode && createdId) {
       await Promise.allSettled([runAction(target, "remove", [createdId])]);
+    }
     getCheckedStdout({ ...output, exitCode: outcome.exitCode });
   }
 

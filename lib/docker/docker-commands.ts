@@ -1,7 +1,7 @@
-import type { ContainerAction } from "./container";
-import type { UnavailableCode } from "./docker-errors";
 import type { LogOptions } from "~/lib/logs/log-source";
 import { buildInlineCommand, quoteShellArgument } from "~/lib/ssh/shell-quote";
+import type { ContainerAction } from "./container";
+import type { UnavailableCode } from "./docker-errors";
 
 /** A non-interactive `PATH` can lack these: a manual install or Synology, Snap, Homebrew and QNAP. */
 const CLI_DIRECTORIES = [

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { parseRecords } from "./parse-records";
 import { matchesQuery } from "~/lib/text/match-query";
+import { parseRecords } from "./parse-records";
 
 const MAX_SUGGESTION_COUNT = 12;
 

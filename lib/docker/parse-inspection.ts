@@ -1,7 +1,7 @@
 import { z } from "zod";
+import { parseTimestamp } from "~/lib/logs/timestamps";
 import { containerIdSchema, parseContainerState } from "./container";
 import { parseRecords } from "./parse-records";
-import { parseTimestamp } from "~/lib/logs/timestamps";
 
 const WILDCARD_ADDRESSES = ["", "0.0.0.0", "::"];
 

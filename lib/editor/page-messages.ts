@@ -1,6 +1,6 @@
 import { z } from "zod";
-import type { Syntax } from "./syntax";
 import { parseJson } from "~/lib/text/parse-json";
+import type { Syntax } from "./syntax";
 
 export type EditorCommand =
   "undo" | "redo" | "indent" | "cursorLeft" | "cursorRight" | "focus" | "blur";

@@ -1,4 +1,10 @@
 import { Buffer } from "buffer";
+import type { CommandRunner } from "~/lib/commands/command-runner";
+import { AppError, hasErrorCode } from "~/lib/errors/app-error";
+import { statRegularFile } from "~/lib/files/remote-attributes";
+import type { SftpSessions } from "~/lib/files/sftp-sessions";
+import { writeRemoteFile } from "~/lib/files/write-remote-file";
+import type { SftpSession } from "~/lib/ssh/sftp-session";
 import {
   assertScriptSuccess,
   assertWriteSuccess,
@@ -6,12 +12,6 @@ import {
   buildWriteScript,
 } from "./file-scripts";
 import { hasSameBytes, MAX_TEXT_FILE_BYTES } from "./text-file";
-import type { CommandRunner } from "~/lib/commands/command-runner";
-import { AppError, hasErrorCode } from "~/lib/errors/app-error";
-import { statRegularFile } from "~/lib/files/remote-attributes";
-import type { SftpSessions } from "~/lib/files/sftp-sessions";
-import { writeRemoteFile } from "~/lib/files/write-remote-file";
-import type { SftpSession } from "~/lib/ssh/sftp-session";
 
 const READ_TIMEOUT_MS = 120_000;
 
@@ -48,8 +48,9 @@ export function createRemoteTextFiles(sftpSessions: SftpSessions, commandRunner:
 
   async function readBytes(access: FileAccess): Promise<Uint8Array> {
     const { path, usesSudo } = access;
-    if (!usesSudo)
+    if (!usesSudo) {
       return sftpSessions.runWithSession(getTarget(access), (sftp) => readThroughSftp(sftp, path));
+    }
 
     const output = await commandRunner.collectOutput(getTarget(access), {
       command: buildReadScript(path, MAX_TEXT_FILE_BYTES + 1),

@@ -1,7 +1,7 @@
-import { joinPath } from "./remote-path";
 import { hasErrorCode } from "~/lib/errors/app-error";
 import type { RemoteAttributes, RemoteEntry, SftpSession } from "~/lib/ssh/sftp-session";
 import { buildSortKey } from "~/lib/text/sort-key";
+import { joinPath } from "./remote-path";
 
 export interface DirectoryEntry extends RemoteEntry {
   path: string;

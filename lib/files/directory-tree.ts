@@ -1,7 +1,7 @@
 import pLimit from "p-limit";
-import { joinPath } from "./remote-path";
 import { AppError } from "~/lib/errors/app-error";
 import type { RemoteEntry, SftpSession } from "~/lib/ssh/sftp-session";
+import { joinPath } from "./remote-path";
 
 export const MAX_COUNTED_ITEMS = 10_000;
 /** Below the 100 open handles that older OpenSSH servers allow. */
@@ -74,8 +74,9 @@ export async function countDescendants(
 
   function addChildren(childCount: number): void {
     itemCount += childCount;
-    if (itemCount > MAX_COUNTED_ITEMS)
+    if (itemCount > MAX_COUNTED_ITEMS) {
       throw new RangeError(`itemCount exceeds ${MAX_COUNTED_ITEMS}`);
+    }
   }
 
   try {

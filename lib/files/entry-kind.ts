@@ -1,5 +1,5 @@
-import { type DirectoryEntry, isDirectory } from "./directory-entries";
 import { detectSyntax } from "~/lib/editor/syntax";
+import { type DirectoryEntry, isDirectory } from "./directory-entries";
 
 const EXECUTE_BITS = 0o111;
 

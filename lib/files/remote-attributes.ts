@@ -15,8 +15,9 @@ export async function findAttributes(
 }
 
 export async function assertPathIsFree(sftp: SftpSession, path: string): Promise<void> {
-  if (await findAttributes(sftp, path))
+  if (await findAttributes(sftp, path)) {
     throw new AppError("nameConflict", `${path} already exists`);
+  }
 }
 
 /** Follows links. Opening a FIFO would block the whole session, and a device can be endless. */

@@ -1,10 +1,10 @@
+import { AppError } from "~/lib/errors/app-error";
+import type { LocalFiles } from "~/lib/local-files/local-files";
+import type { SftpSession } from "~/lib/ssh/sftp-session";
 import { statRegularFile } from "./remote-attributes";
 import { getBaseName } from "./remote-path";
 import { createProgressReporter, type Transfer } from "./transfer";
 import { writeRemoteFile } from "./write-remote-file";
-import { AppError } from "~/lib/errors/app-error";
-import type { LocalFiles } from "~/lib/local-files/local-files";
-import type { SftpSession } from "~/lib/ssh/sftp-session";
 
 interface TransferContext {
   sftp: SftpSession;

@@ -1,6 +1,6 @@
+import type { AppError } from "~/lib/errors/app-error";
 import { formatName } from "./file-name";
 import { getBaseName } from "./remote-path";
-import type { AppError } from "~/lib/errors/app-error";
 
 export interface Transfer {
   id: string;

@@ -1,7 +1,7 @@
-import { assertPathIsFree, findAttributes, statRegularFile } from "./remote-attributes";
-import { getParentPath, joinPath } from "./remote-path";
 import { AppError } from "~/lib/errors/app-error";
 import type { RemoteAttributes, SftpSession, UploadSource } from "~/lib/ssh/sftp-session";
+import { assertPathIsFree, findAttributes, statRegularFile } from "./remote-attributes";
+import { getParentPath, joinPath } from "./remote-path";
 
 const NEW_FILE_MODE = 0o666;
 /** A replacement stays private until it has the owner and the mode of the file that it replaces. */

@@ -1,8 +1,8 @@
-import type { HealthSnapshot } from "./health-snapshot";
-import type { VisitEvents } from "./visit-tracker";
 import type { MetricSample } from "~/lib/metrics/metric-sample";
 import type { Disk } from "~/lib/metrics/parse-disks";
 import { getUsageLevel } from "~/lib/metrics/usage-level";
+import type { HealthSnapshot } from "./health-snapshot";
+import type { VisitEvents } from "./visit-tracker";
 
 const PRESSURE_THRESHOLDS = [
   { resource: "memory", thresholdPct: 10 },

@@ -1,11 +1,11 @@
-import { parseReadOnlyMounts } from "./parse-mounts";
-import { BOOT_ID_COMMAND, TIMEOUT_FUNCTION } from "./script-fragments";
-import type { BootCounters } from "./visit-tracker";
 import { parseSampleDisks } from "~/lib/metrics/metric-sample";
 import { parseUptimeSec } from "~/lib/metrics/parse-system";
 import { buildSectionedScript, parseSections } from "~/lib/ssh/script-sections";
 import { parseUnits } from "~/lib/systemd/parse-units";
 import { FAILED_UNITS_COMMAND, SYSTEMD_TEST } from "~/lib/systemd/systemd-commands";
+import { parseReadOnlyMounts } from "./parse-mounts";
+import { BOOT_ID_COMMAND, TIMEOUT_FUNCTION } from "./script-fragments";
+import type { BootCounters } from "./visit-tracker";
 
 const PRESSURE_PATTERN = /^some avg10=\S+ avg60=([\d.]+) avg300=([\d.]+)/m;
 

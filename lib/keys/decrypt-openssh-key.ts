@@ -1,8 +1,8 @@
 import { Buffer } from "buffer";
+import { AppError } from "~/lib/errors/app-error";
 import type { DeriveBcryptKey, KeyCrypto } from "./key-crypto";
 import { hasMatchingCheckNumbers, type OpenSshEnvelope } from "./openssh-format";
 import { createWireReader } from "./ssh-wire";
-import { AppError } from "~/lib/errors/app-error";
 
 /** `ssh-keygen` defaults to 16 or 24 rounds. A round takes about 10 ms. */
 const MAX_BCRYPT_ROUNDS = 2000;

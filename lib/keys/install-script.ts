@@ -1,5 +1,5 @@
-import { formatPublicKeyLine, type SshKey } from "./ssh-key";
 import { quoteShellArgument } from "~/lib/ssh/shell-quote";
+import { formatPublicKeyLine, type SshKey } from "./ssh-key";
 
 /**
  * Returns a script that appends the key to `authorized_keys`, unless a line that is not a comment

@@ -1,9 +1,9 @@
 // The format is specified in OpenSSH's PROTOCOL.key.
 import { Buffer } from "buffer";
 import { randomBytes, sign } from "tweetnacl";
+import { AppError } from "~/lib/errors/app-error";
 import { formatPem, OPENSSH_PEM_LABEL } from "./key-text";
 import { createWireReader, encodeStrings, encodeUint32 } from "./ssh-wire";
-import { AppError } from "~/lib/errors/app-error";
 
 const MAGIC = "openssh-key-v1\0";
 const UNENCRYPTED_BLOCK_SIZE = 8;

@@ -1,13 +1,13 @@
 import { utils } from "ssh2";
 import { sign } from "tweetnacl";
+import { AppError, getErrorMessage } from "~/lib/errors/app-error";
+import { calculateFingerprint } from "~/lib/ssh/fingerprint";
 import { createOpenSshDecryptor } from "./decrypt-openssh-key";
 import type { DeriveBcryptKey, KeyCrypto, PrivateKeyObject } from "./key-crypto";
 import { type KeyFile, readKeyFile } from "./key-text";
 import { formatEd25519Key, formatUnencryptedKey, parseOpenSshEnvelope } from "./openssh-format";
 import { getKeyType, type SshKey } from "./ssh-key";
 import { createWireReader } from "./ssh-wire";
-import { AppError, getErrorMessage } from "~/lib/errors/app-error";
-import { calculateFingerprint } from "~/lib/ssh/fingerprint";
 
 export interface ParsedPrivateKey extends Pick<SshKey, "type" | "publicKey" | "fingerprint"> {
   /** Unencrypted, in a format that `SshClient` accepts. */

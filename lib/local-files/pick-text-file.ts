@@ -1,5 +1,5 @@
-import type { LocalFile, LocalFiles } from "./local-files";
 import { AppError, type ErrorCode } from "~/lib/errors/app-error";
+import type { LocalFile, LocalFiles } from "./local-files";
 
 interface SizeLimit {
   maxBytes: number;

@@ -1,5 +1,5 @@
-import type { StoredPin } from "./lock-settings";
 import type { PinCrypto } from "~/lib/adapters";
+import type { StoredPin } from "./lock-settings";
 
 export const MIN_PIN_LENGTH = 4;
 export const MAX_PIN_LENGTH = 8;

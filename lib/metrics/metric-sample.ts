@@ -80,8 +80,9 @@ function calculateElapsedSec(
   { gauges: previous }: CounterSnapshot,
   { gauges: current }: CounterSnapshot
 ): number {
-  if (previous.uptimeSec === null || current.uptimeSec === null)
+  if (previous.uptimeSec === null || current.uptimeSec === null) {
     return (current.at - previous.at) / 1000;
+  }
   return current.uptimeSec - previous.uptimeSec;
 }
 

@@ -1,6 +1,6 @@
 import pLimit from "p-limit";
-import { createServerPoller, type PollerDependencies, type ServerPoller } from "./server-poller";
 import type { Unsubscribe } from "~/lib/adapters";
+import { createServerPoller, type PollerDependencies, type ServerPoller } from "./server-poller";
 
 const MAX_CONCURRENT_CHECKS = 5;
 

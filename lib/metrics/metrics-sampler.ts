@@ -1,3 +1,9 @@
+import { waitWithTimeout } from "~/lib/async/wait-with-timeout";
+import { AppError } from "~/lib/errors/app-error";
+import type { ConnectionPool } from "~/lib/ssh/connection-pool";
+import { runScript } from "~/lib/ssh/run-script";
+import { getSectionHeader, parseSections } from "~/lib/ssh/script-sections";
+import { SSH_TIMEOUT_MS } from "~/lib/ssh/ssh-client";
 import {
   type CounterSnapshot,
   createMetricSample,
@@ -8,12 +14,6 @@ import {
 } from "./metric-sample";
 import { parseSystemInfo, type SystemInfo } from "./parse-system";
 import { buildPollScript, DISKS_SECTION } from "./poll-script";
-import { waitWithTimeout } from "~/lib/async/wait-with-timeout";
-import { AppError } from "~/lib/errors/app-error";
-import type { ConnectionPool } from "~/lib/ssh/connection-pool";
-import { runScript } from "~/lib/ssh/run-script";
-import { getSectionHeader, parseSections } from "~/lib/ssh/script-sections";
-import { SSH_TIMEOUT_MS } from "~/lib/ssh/ssh-client";
 
 /** How long a sample waits for `df`. A later result goes into the next sample. */
 const DF_GRACE_PERIOD_MS = 500;

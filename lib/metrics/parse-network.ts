@@ -23,8 +23,9 @@ export interface InterfaceRate {
 export function parseInterfaceCounters(procNetDev: string): Map<string, InterfaceCounters> {
   const countersByName = new Map<string, InterfaceCounters>();
   for (const [, name = "", rxBytes, txBytes = 0] of procNetDev.matchAll(INTERFACE_LINE_PATTERN)) {
-    if (name !== "lo")
+    if (name !== "lo") {
       countersByName.set(name, { rxBytes: Number(rxBytes), txBytes: Number(txBytes) });
+    }
   }
   return countersByName;
 }

@@ -1,7 +1,7 @@
-import { createMetricsSampler, type PollResult } from "./metrics-sampler";
 import { type AppError, convertToAppError, hasErrorCode } from "~/lib/errors/app-error";
 import { isBlockingError } from "~/lib/servers/server-state";
 import type { ConnectionPool } from "~/lib/ssh/connection-pool";
+import { createMetricsSampler, type PollResult } from "./metrics-sampler";
 
 /** Delay between the baseline and the first sample that has a CPU value. */
 const SECOND_POLL_DELAY_MS = 300;

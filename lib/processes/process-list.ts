@@ -1,5 +1,5 @@
-import type { RemoteProcess } from "./parse-processes";
 import { matchesQuery } from "~/lib/text/match-query";
+import type { RemoteProcess } from "./parse-processes";
 
 export const PROCESS_ORDERS = ["cpu", "memory"] as const;
 export type ProcessOrder = (typeof PROCESS_ORDERS)[number];

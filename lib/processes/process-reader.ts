@@ -1,3 +1,7 @@
+import { AppError } from "~/lib/errors/app-error";
+import type { ConnectionPool, ConnectionTarget } from "~/lib/ssh/connection-pool";
+import { runScript } from "~/lib/ssh/run-script";
+import { parseSections } from "~/lib/ssh/script-sections";
 import {
   parseProcesses,
   parseStatSample,
@@ -5,10 +9,6 @@ import {
   type StatSample,
 } from "./parse-processes";
 import { buildProcessScript } from "./process-script";
-import { AppError } from "~/lib/errors/app-error";
-import type { ConnectionPool, ConnectionTarget } from "~/lib/ssh/connection-pool";
-import { runScript } from "~/lib/ssh/run-script";
-import { parseSections } from "~/lib/ssh/script-sections";
 
 /** A younger baseline gives a coarse CPU value, and an older one does not give the current value. */
 const MIN_BASELINE_AGE_MS = 500;

@@ -1,9 +1,9 @@
-import type { ProcessIdentity } from "./parse-processes";
 import type { CommandRunner } from "~/lib/commands/command-runner";
 import { runWithSudoFallback } from "~/lib/commands/run-with-sudo-fallback";
 import { AppError } from "~/lib/errors/app-error";
 import { BOOT_ID_COMMAND } from "~/lib/health/script-fragments";
 import { quoteShellArgument } from "~/lib/ssh/shell-quote";
+import type { ProcessIdentity } from "./parse-processes";
 
 export type ProcessSignal = "TERM" | "KILL";
 

@@ -1,10 +1,10 @@
+import { parseSshAddress } from "~/lib/servers/parse-ssh-address";
 import {
   assertServerCountWithinLimit,
   type ImportCandidate,
   type ImportSource,
 } from "./import-source";
 import { parseOpenSshConfig } from "./openssh-config";
-import { parseSshAddress } from "~/lib/servers/parse-ssh-address";
 
 const APPLIED_KEYWORDS = ["host", "hostname", "user", "port", "proxyjump"];
 const HOST_LINE_PATTERN = /^[^\S\r\n]*host[\s=].*/gim;

@@ -1,7 +1,7 @@
+import { AppError } from "~/lib/errors/app-error";
 import type { ImportSource } from "./import-source";
 import { readOpenSshConfig } from "./openssh-config-source";
 import { parseServerList } from "./server-list-file";
-import { AppError } from "~/lib/errors/app-error";
 
 const JSON_PATTERN = /^[{[]|"servers"\s*:/;
 

@@ -1,4 +1,3 @@
-import type { ImportCandidate } from "./import-source";
 import { findJumpProblem, type JumpLink } from "~/lib/servers/jump-hosts";
 import { createServer, formatLogin, type Server } from "~/lib/servers/server";
 import {
@@ -8,6 +7,7 @@ import {
   splitServerFormOutput,
 } from "~/lib/servers/server-form";
 import { EMPTY_SERVER_SECRET } from "~/lib/servers/server-secret";
+import type { ImportCandidate } from "./import-source";
 
 const MAX_QUOTED_LENGTH = 100;
 /** No server has this id, so a link to it is reported as a missing jump host. */

@@ -1,12 +1,12 @@
 import { z } from "zod";
+import { AppError, getErrorMessage } from "~/lib/errors/app-error";
+import type { Server } from "~/lib/servers/server";
+import { TMUX_STARTUP_COMMAND } from "~/lib/servers/server-form";
 import {
   assertServerCountWithinLimit,
   type ImportCandidate,
   type ImportSource,
 } from "./import-source";
-import { AppError, getErrorMessage } from "~/lib/errors/app-error";
-import type { Server } from "~/lib/servers/server";
-import { TMUX_STARTUP_COMMAND } from "~/lib/servers/server-form";
 
 const FORMAT_NAME = "hostglass-servers";
 const FORMAT_VERSION = 1;

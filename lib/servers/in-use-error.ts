@@ -1,5 +1,5 @@
-import type { Server } from "./server";
 import { AppError } from "~/lib/errors/app-error";
+import type { Server } from "./server";
 
 const MAX_LISTED_NAME_COUNT = 8;
 

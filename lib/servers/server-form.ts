@@ -1,7 +1,7 @@
 import { z } from "zod";
+import { createIntegerField, portField, reportAs } from "~/lib/validation/fields";
 import { DEFAULT_SSH_PORT, type Server, type ServerSettings } from "./server";
 import type { ServerSecret } from "./server-secret";
-import { createIntegerField, portField, reportAs } from "~/lib/validation/fields";
 
 const MAX_NAME_LENGTH = 100;
 const MAX_HOSTNAME_LENGTH = 253;

@@ -1,7 +1,7 @@
-import { formatLogin, type Server } from "./server";
-import { getServerState, type ServerCheck } from "./server-state";
 import { matchesQuery } from "~/lib/text/match-query";
 import { sortByName } from "~/lib/text/sort-key";
+import { formatLogin, type Server } from "./server";
+import { getServerState, type ServerCheck } from "./server-state";
 
 export const SERVER_SORT_ORDERS = ["name", "urgency"] as const;
 

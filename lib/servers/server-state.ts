@@ -1,6 +1,6 @@
-import type { Server } from "./server";
 import { type AppError, type ErrorCode, hasErrorCode } from "~/lib/errors/app-error";
 import type { UsageLevel } from "~/lib/metrics/usage-level";
+import type { Server } from "./server";
 
 /** A result older than this no longer counts as online or offline. It exceeds any poll interval. */
 const MAX_CHECK_AGE_MS = 120_000;

@@ -1,6 +1,6 @@
+import type { AppError } from "~/lib/errors/app-error";
 import type { Server } from "./server";
 import { getErrorState, type ServerCheck } from "./server-state";
-import type { AppError } from "~/lib/errors/app-error";
 
 export function isBlockingStatus(status: Server["status"]): boolean {
   return status === "authFailed" || status === "hostKeyMismatch";
@@ -34,8 +34,9 @@ export function getStatusChanges(
   const status = getStoredStatus(check.error);
   if (previousCheck && status === server.status) return null;
   // Only accepting the new key, or a login with the trusted one, ends a mismatch.
-  if (server.status === "hostKeyMismatch" && (status === "offline" || status === "unknown"))
+  if (server.status === "hostKeyMismatch" && (status === "offline" || status === "unknown")) {
     return null;
+  }
 
   const onlineCheck = [check, previousCheck].find(
     (candidate) => candidate && getStoredStatus(candidate.error) === "online"

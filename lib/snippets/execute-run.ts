@@ -1,9 +1,9 @@
 import pLimit from "p-limit";
-import { createOutputBuffer, type OutputBuffer, type RunOutput } from "./run-output";
-import type { RunSnapshot, ServerResult, SnippetRun } from "./snippet-run";
 import type { CommandOutcome } from "~/lib/commands/command";
 import type { CommandRunner } from "~/lib/commands/command-runner";
 import { convertToAppError } from "~/lib/errors/app-error";
+import { createOutputBuffer, type OutputBuffer, type RunOutput } from "./run-output";
+import type { RunSnapshot, ServerResult, SnippetRun } from "./snippet-run";
 
 const MAX_CONCURRENT_SERVER_COUNT = 5;
 const PUBLISH_INTERVAL_MS = 100;

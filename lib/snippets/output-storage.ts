@@ -1,9 +1,9 @@
 import { z } from "zod";
-import { type RunOutput, runOutputSchema, truncateOutputs } from "./run-output";
-import type { SnippetRun } from "./snippet-run";
 import { BYTES_PER_MEGABYTE } from "~/lib/byte-units";
 import type { DocumentStorage } from "~/lib/storage/document-storage";
 import { encodeUtf8 } from "~/lib/text/utf8";
+import { type RunOutput, runOutputSchema, truncateOutputs } from "./run-output";
+import type { SnippetRun } from "./snippet-run";
 
 const INDEX_KEY = "snippetOutputIndex";
 const MAX_RUN_BYTES = BYTES_PER_MEGABYTE;
@@ -35,8 +35,9 @@ export function createOutputStorage(storage: DocumentStorage) {
 
   function retainEntries(entries: IndexEntry[], retainedEntries: IndexEntry[]): void {
     const retainedIds = new Set(retainedEntries.map(({ runId }) => runId));
-    for (const { runId } of entries)
+    for (const { runId } of entries) {
       if (!retainedIds.has(runId)) storage.deleteDocument(getOutputsKey(runId));
+    }
     storage.saveDocument(INDEX_KEY, retainedEntries);
   }
 

@@ -1,6 +1,6 @@
-import { type OutputSegment, type RunOutput, truncateOutput } from "./run-output";
 import { applyCarriageReturns, getActiveStyle, stripAnsi } from "~/lib/logs/ansi";
 import type { LogLine } from "~/lib/logs/log-buffer";
+import { type OutputSegment, type RunOutput, truncateOutput } from "./run-output";
 
 const RESET_STYLE = "\x1b[0m";
 const STDERR_STYLE = "\x1b[0;31m";

@@ -1,8 +1,8 @@
 import { z } from "zod";
-import type { RunOutput } from "./run-output";
-import type { Snippet } from "./snippet";
 import type { ErrorCode } from "~/lib/errors/app-error";
 import en from "~/locales/en.json";
+import type { RunOutput } from "./run-output";
+import type { Snippet } from "./snippet";
 
 const storedErrorSchema = z.object({
   code: z

@@ -1,5 +1,5 @@
-import type { Snippet } from "./snippet";
 import { quoteShellArgument } from "~/lib/ssh/shell-quote";
+import type { Snippet } from "./snippet";
 
 /** A tab starts completion, `!` starts history expansion, and fish unescapes a quoted backslash. */
 const ESCAPED_CHARACTER_PATTERN = /[\t!\\]/g;

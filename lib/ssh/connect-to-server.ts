@@ -1,3 +1,5 @@
+import { AppError } from "~/lib/errors/app-error";
+import type { Server } from "~/lib/servers/server";
 import type {
   AuthChallenge,
   ConnectOptions,
@@ -5,8 +7,6 @@ import type {
   SshClient,
   SshConnection,
 } from "./ssh-client";
-import { AppError } from "~/lib/errors/app-error";
-import type { Server } from "~/lib/servers/server";
 
 export interface LoginRequest extends Pick<
   ConnectOptions,
@@ -70,8 +70,9 @@ export async function connectToServer(
       answerChallenge,
     });
   } catch (error) {
-    if (progress.untrustedHostKey)
+    if (progress.untrustedHostKey) {
       return connectAfterTrust(sshClient, request, progress.untrustedHostKey);
+    }
     if (!progress.pendingAnswers) throw error;
 
     const answers = await progress.pendingAnswers;
@@ -85,8 +86,9 @@ async function connectAfterTrust(
   request: LoginRequest,
   hostKey: HostKey
 ): Promise<SshConnection> {
-  if (!(await request.requestHostKeyTrust(hostKey)))
+  if (!(await request.requestHostKeyTrust(hostKey))) {
     throw createHostKeyError(request.server, hostKey);
+  }
 
   const server = { ...request.server, ...getTrustFields(hostKey) };
   return connectToServer(sshClient, { ...request, server });

@@ -1,3 +1,5 @@
+import { AppError, hasErrorCode } from "~/lib/errors/app-error";
+import { isResolvedByPrompt } from "~/lib/servers/server-state";
 import type { ChannelOpener, Closable, PooledConnection } from "./pooled-connection";
 import {
   type ConnectorDependencies,
@@ -6,8 +8,6 @@ import {
   type LoginParameters,
 } from "./server-connector";
 import type { ChannelListener, ShellOptions, SshConnection } from "./ssh-client";
-import { AppError, hasErrorCode } from "~/lib/errors/app-error";
-import { isResolvedByPrompt } from "~/lib/servers/server-state";
 
 /** A server gets a further connection only when the open ones are at its session limit. */
 const MAX_CONNECTIONS_PER_SERVER = 6;

@@ -1,6 +1,6 @@
-import type { SshCredentials } from "./ssh-client";
 import { AppError } from "~/lib/errors/app-error";
 import type { Server } from "~/lib/servers/server";
+import type { SshCredentials } from "./ssh-client";
 
 export interface CredentialSource {
   /** Resolves to null when the credentials are not available without a prompt. */

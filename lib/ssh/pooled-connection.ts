@@ -1,6 +1,6 @@
-import { type ChannelListener, SSH_TIMEOUT_MS, type SshConnection } from "./ssh-client";
 import { waitWithTimeout } from "~/lib/async/wait-with-timeout";
 import { hasErrorCode } from "~/lib/errors/app-error";
+import { type ChannelListener, SSH_TIMEOUT_MS, type SshConnection } from "./ssh-client";
 
 /** Longer than the longest poll interval, so that polling reuses its connection. */
 const IDLE_TIMEOUT_MS = 120_000;

@@ -1,3 +1,5 @@
+import { AppError } from "~/lib/errors/app-error";
+import { createUtf8Decoder, encodeUtf8 } from "~/lib/text/utf8";
 import type { ConnectionPool, ConnectionTarget } from "./connection-pool";
 import { buildInlineCommand } from "./shell-quote";
 import {
@@ -7,8 +9,6 @@ import {
   type SshChannel,
   type SshConnection,
 } from "./ssh-client";
-import { AppError } from "~/lib/errors/app-error";
-import { createUtf8Decoder, encodeUtf8 } from "~/lib/text/utf8";
 
 /** Output before this line comes from the login shell's rc files. */
 export const START_MARKER = "--hostglass-start--";
@@ -93,9 +93,9 @@ export function runScriptOnConnection(
     function handleClose({ exitCode, isDisconnected }: ChannelResult): void {
       markSettled();
       const stdout = extractScriptOutput(output.stdout);
-      if (isDisconnected)
+      if (isDisconnected) {
         reject(new AppError("disconnected", "the connection closed during a script"));
-      else if (stdout === null) reject(new AppError("noShell", output.stderr || output.stdout));
+      } else if (stdout === null) reject(new AppError("noShell", output.stderr || output.stdout));
       else resolve({ stdout, stderr: output.stderr, exitCode });
     }
 

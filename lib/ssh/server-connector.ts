@@ -1,9 +1,9 @@
+import { AppError, convertToAppError } from "~/lib/errors/app-error";
+import type { Server } from "~/lib/servers/server";
 import { connectToServer, createHostKeyError } from "./connect-to-server";
 import { type CredentialSource, prepareLogin } from "./login-policy";
 import { createPooledConnection, type PooledConnection } from "./pooled-connection";
 import type { AuthChallenge, HostKey, SshClient, SshCredentials } from "./ssh-client";
-import { AppError, convertToAppError } from "~/lib/errors/app-error";
-import type { Server } from "~/lib/servers/server";
 
 export type LoginOutcome = { error: AppError } | { error: null; needsSignIn: boolean };
 

@@ -1,6 +1,6 @@
 import type { AnyAuthMethod, AuthenticationType, Prompt } from "ssh2";
-import type { ConnectOptions } from "./ssh-client";
 import { AppError } from "~/lib/errors/app-error";
+import type { ConnectOptions } from "./ssh-client";
 
 const MAX_CHALLENGE_ATTEMPTS = 3;
 

@@ -1,12 +1,12 @@
 import type { Duplex } from "stream";
 import { Client } from "ssh2";
+import { waitWithTimeout } from "~/lib/async/wait-with-timeout";
+import { AppError } from "~/lib/errors/app-error";
 import { type ConnectOptions, SSH_TIMEOUT_MS, type SshClient } from "./ssh-client";
 import { wrapSsh2Connection } from "./ssh2-connection";
 import { classifyTransportError } from "./ssh2-errors";
 import { authenticateClient } from "./ssh2-login";
 import { openTunnel } from "./ssh2-tunnel";
-import { waitWithTimeout } from "~/lib/async/wait-with-timeout";
-import { AppError } from "~/lib/errors/app-error";
 
 export type OpenSocket = (host: string, port: number) => Promise<Duplex>;
 

@@ -1,10 +1,10 @@
 import type { Client, ClientChannel, SFTPWrapper } from "ssh2";
+import { AppError, getErrorMessage } from "~/lib/errors/app-error";
 import type { SftpSession } from "./sftp-session";
 import type { ChannelListener, SshChannel, SshConnection } from "./ssh-client";
 import { wrapSsh2Channel } from "./ssh2-channel";
 import { classifyChannelError, classifySftpStartError } from "./ssh2-errors";
 import { closeOnFailure, wrapSsh2Sftp } from "./ssh2-sftp";
-import { AppError, getErrorMessage } from "~/lib/errors/app-error";
 
 const TERMINAL_TYPE = "xterm-256color";
 

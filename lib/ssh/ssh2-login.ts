@@ -1,10 +1,10 @@
 import type { Duplex } from "stream";
 import type { Client, NextAuthHandler, VerifyCallback } from "ssh2";
+import { AppError } from "~/lib/errors/app-error";
 import { type AuthChallenge, type ConnectOptions, SSH_TIMEOUT_MS } from "./ssh-client";
 import { createAuthSelector } from "./ssh2-auth";
 import { classifyTransportError } from "./ssh2-errors";
 import { orderHostKeyAlgorithms, parseHostKey } from "./ssh2-host-key";
-import { AppError } from "~/lib/errors/app-error";
 
 /** A stalled connection closes after `KEEPALIVE_INTERVAL_MS * (MAX_MISSED_KEEPALIVES + 1)`. */
 const KEEPALIVE_INTERVAL_MS = 5_000;

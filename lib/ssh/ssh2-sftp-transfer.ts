@@ -1,9 +1,9 @@
 import type { OpenMode, SFTPWrapper } from "ssh2";
+import { BYTES_PER_MEGABYTE } from "~/lib/byte-units";
+import { AppError, hasErrorCode } from "~/lib/errors/app-error";
 import { runPipelinedRequests } from "./request-pipeline";
 import type { UploadSource } from "./sftp-session";
 import { sendSftpRequest } from "./ssh2-sftp-request";
-import { BYTES_PER_MEGABYTE } from "~/lib/byte-units";
-import { AppError, hasErrorCode } from "~/lib/errors/app-error";
 
 /** With its header, a request of this size fits one 32 kB SSH packet, which every server accepts. */
 const CHUNK_BYTES = 31 * 1024;

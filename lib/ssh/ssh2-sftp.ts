@@ -1,9 +1,9 @@
 import { type FileEntryWithStats, type SFTPWrapper, type Stats, utils } from "ssh2";
+import { AppError } from "~/lib/errors/app-error";
+import { isPathSegment } from "~/lib/files/file-name";
 import type { RemoteAttributes, RemoteEntry, SftpSession } from "./sftp-session";
 import { sendSftpRequest } from "./ssh2-sftp-request";
 import { downloadRemoteFile, type OpenUploadChannel, uploadRemoteFile } from "./ssh2-sftp-transfer";
-import { AppError } from "~/lib/errors/app-error";
-import { isPathSegment } from "~/lib/files/file-name";
 
 const PERMISSION_BITS = 0o7777;
 /** OpenSSH returns 100 entries for each request. The first round also detects the end of a short list. */

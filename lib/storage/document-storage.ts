@@ -1,7 +1,7 @@
 import type { z } from "zod";
-import { parseStoredValue, serializeStoredValue } from "./stored-format";
 import type { KeyValueStore } from "~/lib/adapters";
 import { type AppError, convertToAppError } from "~/lib/errors/app-error";
+import { parseStoredValue, serializeStoredValue } from "./stored-format";
 
 export type DocumentStorage = ReturnType<typeof createDocumentStorage>;
 

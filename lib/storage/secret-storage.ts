@@ -1,8 +1,8 @@
 import pLimit from "p-limit";
 import { z } from "zod";
-import { parseStoredValue, serializeStoredValue } from "./stored-format";
 import type { SecureStore } from "~/lib/adapters";
 import { AppError } from "~/lib/errors/app-error";
+import { parseStoredValue, serializeStoredValue } from "./stored-format";
 
 /** The secure store cannot list its keys, so this item lists them. */
 const INDEX_KEY = "index";

@@ -1,3 +1,9 @@
+import type { CommandRunner } from "~/lib/commands/command-runner";
+import { runWithSudoFallback } from "~/lib/commands/run-with-sudo-fallback";
+import { AppError } from "~/lib/errors/app-error";
+import type { ConnectionPool, ConnectionTarget } from "~/lib/ssh/connection-pool";
+import { runScript, type ScriptResult } from "~/lib/ssh/run-script";
+import { parseSections } from "~/lib/ssh/script-sections";
 import { parseUnitFiles, parseUnits } from "./parse-units";
 import {
   buildUnitActionCommand,
@@ -7,12 +13,6 @@ import {
 } from "./systemd-commands";
 import type { Unit, UnitAction } from "./unit";
 import { parseUnitStatus } from "./unit-status";
-import type { CommandRunner } from "~/lib/commands/command-runner";
-import { runWithSudoFallback } from "~/lib/commands/run-with-sudo-fallback";
-import { AppError } from "~/lib/errors/app-error";
-import type { ConnectionPool, ConnectionTarget } from "~/lib/ssh/connection-pool";
-import { runScript, type ScriptResult } from "~/lib/ssh/run-script";
-import { parseSections } from "~/lib/ssh/script-sections";
 
 interface SystemdClientDependencies {
   connectionPool: ConnectionPool;

@@ -1,8 +1,8 @@
-import type { UnitAction } from "./unit";
-import { STATUS_PROPERTIES } from "./unit-status";
 import type { LogOptions } from "~/lib/logs/log-source";
 import { buildSectionedScript } from "~/lib/ssh/script-sections";
 import { quoteShellArgument } from "~/lib/ssh/shell-quote";
+import type { UnitAction } from "./unit";
+import { STATUS_PROPERTIES } from "./unit-status";
 
 const LIST_UNITS_COMMAND = "systemctl list-units --plain --full --no-pager";
 

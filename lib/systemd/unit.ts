@@ -25,8 +25,9 @@ export interface Unit {
 
 export function getUnitState(activeState: string, subState: string): UnitState {
   if (activeState === "failed") return "failed";
-  if (activeState === "activating")
+  if (activeState === "activating") {
     return subState.startsWith("auto-restart") ? "restarting" : "starting";
+  }
   if (activeState === "deactivating") return "stopping";
   if (activeState === "inactive" || activeState === "maintenance") return "stopped";
   return subState === "exited" ? "finished" : "running";

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import type { Modifiers } from "./encode-key";
 import { parseJson } from "~/lib/text/parse-json";
+import type { Modifiers } from "./encode-key";
 
 const MAX_ARGUMENT_COUNT = 4096;
 

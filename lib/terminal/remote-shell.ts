@@ -1,6 +1,6 @@
-import type { TerminalSize } from "./session-status";
 import type { ChannelListener, ChannelResult, SshChannel } from "~/lib/ssh/ssh-client";
 import { encodeUtf8 } from "~/lib/text/utf8";
+import type { TerminalSize } from "./session-status";
 
 /** Input that precedes the prompt is echoed twice, so the startup command waits for idle output. */
 const STARTUP_IDLE_MS = 150;

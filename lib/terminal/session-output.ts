@@ -1,5 +1,5 @@
-import { createOutputLog } from "./output-log";
 import { BYTES_PER_KILOBYTE, BYTES_PER_MEGABYTE } from "~/lib/byte-units";
+import { createOutputLog } from "./output-log";
 
 const REPLAY_BYTES = BYTES_PER_MEGABYTE;
 const PAUSE_BACKLOG_BYTES = 64 * BYTES_PER_KILOBYTE;

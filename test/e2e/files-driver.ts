@@ -1,8 +1,8 @@
 import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
-import { type PreviewApp, test as previewTest } from "./preview-app";
 import { runCleanups } from "~/test/cleanup";
 import { createTemporaryDirectory } from "~/test/temporary-directory";
+import { type PreviewApp, test as previewTest } from "./preview-app";
 
 function createFilesDriver(page: Page, app: PreviewApp, t: TFunction) {
   const frame = page.locator("iframe:visible").last().contentFrame();

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
-import type { TerminalSession } from "~/stores/terminal-session";
-import { createTerminalView, type PageActions } from "~/stores/terminal-view";
+import type { TerminalSession } from "~/stores/terminal/terminal-session";
+import { createTerminalView, type PageActions } from "~/stores/terminal/terminal-view";
 import { waitUntil } from "~/test/wait-until";
 import { getPageHtml } from "~/webview/generated/terminal";
 

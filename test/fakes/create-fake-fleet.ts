@@ -1,7 +1,7 @@
-import { createTestAdapters } from "./create-test-adapters";
-import { FakeCommands } from "./fake-commands";
 import { addSnippet, startSnippetRun } from "~/test/snippets";
 import { addFakeServer, createTestServices } from "~/test/test-services";
+import { createTestAdapters } from "./create-test-adapters";
+import { FakeCommands } from "./fake-commands";
 
 /** Builds the app's services with `serverCount` fake servers and the snippet `uptime`. */
 export async function createFakeFleet(serverCount: number) {

@@ -1,11 +1,11 @@
+import type { Adapters } from "~/lib/adapters";
+import { createNodeKeyParser } from "~/test/node-key-parser";
 import { createFakeLockAdapters } from "./fake-lock-adapters";
 import { createFakeMonitor } from "./fake-monitor";
 import { FakeSshClient } from "./fake-ssh-client";
 import { createFakeWebView } from "./fake-web-view";
 import { createFakeLocalFiles } from "./memory-local-files";
 import { createMemoryKeyValueStore, createMemorySecureStore } from "./memory-stores";
-import type { Adapters } from "~/lib/adapters";
-import { createNodeKeyParser } from "~/test/node-key-parser";
 
 export function createTestAdapters() {
   return {

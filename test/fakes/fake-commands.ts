@@ -1,6 +1,6 @@
+import { COMMAND_START_MARKER, STOP_REQUEST, SUDO_PROMPT_MARKER } from "~/lib/commands/supervisor";
 import type { FakeChannel } from "./fake-channel";
 import type { FakeSshClient } from "./fake-ssh-client";
-import { COMMAND_START_MARKER, STOP_REQUEST, SUDO_PROMPT_MARKER } from "~/lib/commands/supervisor";
 
 const MARKER_LINE = `${COMMAND_START_MARKER}\n`;
 const ARGUMENTS_PATTERN = /"\$exit_code"' sh (\S+) ([^]*) (stop|continue) (\d+) "\$setsid_path"/;
@@ -79,8 +79,9 @@ export class FakeCommands {
 
   private launchCommand(channel: FakeChannel): void {
     const { command, hasInput, canPrompt } = parseScript(channel);
-    if (!command.usesSudo || this.sudoPassword === null)
+    if (!command.usesSudo || this.sudoPassword === null) {
       return this.startSupervisor(command, hasInput);
+    }
     if (!canPrompt) {
       channel.emitData("sudo: a password is required\n", "stderr");
       return channel.emitClose({ exitCode: 1 });

@@ -1,7 +1,7 @@
-import { createTestAdapters } from "./create-test-adapters";
-import { FakeCommands } from "./fake-commands";
 import { START_MARKER } from "~/lib/ssh/run-script";
 import { buildPsOutput } from "~/test/fixtures/docker-output";
+import { createTestAdapters } from "./create-test-adapters";
+import { FakeCommands } from "./fake-commands";
 
 /** Matches `docker ps` without sudo, which is a script and not a supervised command. */
 export const PS_SCRIPT_PATTERN = new RegExp(`${START_MARKER}.*docker ps`);

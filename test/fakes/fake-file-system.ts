@@ -36,8 +36,9 @@ export function createFakeFileSystem() {
 
   function getNode(path: string): FakeNode {
     const node = nodes.get(resolvePath(path));
-    if (!node || node.errorCode)
+    if (!node || node.errorCode) {
       throw new AppError(node?.errorCode ?? "pathNotFound", `${path} is not accessible`);
+    }
     return node;
   }
 

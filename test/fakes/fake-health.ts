@@ -1,6 +1,6 @@
+import { buildHealthOutput } from "~/test/fixtures/health-output";
 import { createTestAdapters } from "./create-test-adapters";
 import { FakeCommands } from "./fake-commands";
-import { buildHealthOutput } from "~/test/fixtures/health-output";
 
 export const HEALTH_SCRIPT_PATTERN = /\/proc\/pressure/;
 export const PROCESS_SCRIPT_PATTERN = /\/cmdline/;

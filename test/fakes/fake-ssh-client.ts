@@ -1,5 +1,3 @@
-import { FakeChannel } from "./fake-channel";
-import { createFakeFileSystem } from "./fake-file-system";
 import { AppError, type ErrorCode } from "~/lib/errors/app-error";
 import { START_MARKER } from "~/lib/ssh/run-script";
 import type {
@@ -11,6 +9,8 @@ import type {
 } from "~/lib/ssh/ssh-client";
 import { encodeUtf8 } from "~/lib/text/utf8";
 import { buildPollOutput } from "~/test/fixtures/poll-output";
+import { FakeChannel } from "./fake-channel";
+import { createFakeFileSystem } from "./fake-file-system";
 
 export const FAKE_HOST_KEY: HostKey = {
   type: "ssh-ed25519",
@@ -103,8 +103,9 @@ export class FakeSshClient implements SshClient {
     const channels: FakeChannel[] = [];
 
     const openChannel = (listener: ChannelListener, channelLog: FakeChannel[]) => {
-      if (!this.openConnections.has(connection))
+      if (!this.openConnections.has(connection)) {
         throw new AppError("disconnected", "the connection is closed");
+      }
       const channel = new FakeChannel(listener);
       channels.push(channel);
       channelLog.push(channel);

@@ -1,7 +1,7 @@
-import { createTestAdapters } from "./create-test-adapters";
 import type { Server } from "~/lib/servers/server";
-import type { TerminalRequest } from "~/stores/terminal-session";
+import type { TerminalRequest } from "~/stores/terminal/terminal-session";
 import { buildServer, createTestServices, TEST_SECRET } from "~/test/test-services";
+import { createTestAdapters } from "./create-test-adapters";
 
 /** Builds the services with one server, and opens a terminal session on `FakeSshClient`. */
 export async function openFakeSession(

@@ -1,6 +1,6 @@
-import { pressControl, renderApp } from "./render-app";
 import { createFakeDockerHost } from "~/test/fakes/fake-docker";
 import { buildServer } from "~/test/test-services";
+import { pressControl, renderApp } from "./render-app";
 
 /** Renders the Docker segment of a server that `host` answers for. */
 export async function renderDockerSegment(host = createFakeDockerHost(), serverOverrides = {}) {

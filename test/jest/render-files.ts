@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { flushUpdates, pressControl, renderApp } from "./render-app";
 import { createTestAdapters } from "~/test/fakes/create-test-adapters";
 import { buildServer } from "~/test/test-services";
+import { flushUpdates, pressControl, renderApp } from "./render-app";
 
 /** Renders the Files tab. Each value of `entries` is a file's text, or the arguments of `addEntry`. */
 export async function renderFiles(entries = {}, options = {}) {

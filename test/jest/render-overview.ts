@@ -1,6 +1,6 @@
-import { advanceTime, renderApp } from "./render-app";
 import { createFakeHealthHost } from "~/test/fakes/fake-health";
 import { buildServer } from "~/test/test-services";
+import { advanceTime, renderApp } from "./render-app";
 
 /** Renders the Overview of a server that `host` answers for. */
 export async function renderOverview(host = createFakeHealthHost()) {

@@ -1,8 +1,8 @@
 import { act } from "@testing-library/react-native";
-import { flushUpdates, renderApp } from "./render-app";
 import { FakeCommands } from "~/test/fakes/fake-commands";
 import { addSnippet } from "~/test/snippets";
 import { buildServer } from "~/test/test-services";
+import { flushUpdates, renderApp } from "./render-app";
 
 function buildNamedServer(name: string, tags: string[] = []) {
   return buildServer({ id: name, name, host: `${name}.localhost`, tags });

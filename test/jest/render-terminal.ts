@@ -1,6 +1,6 @@
 import { act } from "@testing-library/react-native";
-import { flushUpdates, pressControl, renderApp } from "./render-app";
 import { buildServer } from "~/test/test-services";
+import { flushUpdates, pressControl, renderApp } from "./render-app";
 
 /** Acts as the terminal page in the newest fake WebView, and reports that it has loaded. */
 export async function loadFakePage(adapters) {

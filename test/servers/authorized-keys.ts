@@ -12,8 +12,9 @@ export function isAuthorizedKey(
 
   return lines.some((line) => {
     const authorizedKey = utils.parseKey(line);
-    if (authorizedKey instanceof Error || !authorizedKey.getPublicSSH().equals(key.data))
+    if (authorizedKey instanceof Error || !authorizedKey.getPublicSSH().equals(key.data)) {
       return false;
+    }
     return !blob || !signature || authorizedKey.verify(blob, signature, hashAlgo) === true;
   });
 }

@@ -1,8 +1,8 @@
-import { LOOPBACK_ADDRESS, openLoopbackSocket } from "./sockets";
-import type { SshLogin } from "./ssh-login";
 import type { ConnectOptions, SshConnection } from "~/lib/ssh/ssh-client";
 import { createSsh2Client } from "~/lib/ssh/ssh2-client";
 import { registerCleanup } from "~/test/cleanup";
+import { LOOPBACK_ADDRESS, openLoopbackSocket } from "./sockets";
+import type { SshLogin } from "./ssh-login";
 
 /** Opens one connection, without the pool, that accepts any host key. */
 export async function connectToTestServer(

@@ -1,9 +1,9 @@
 import { execFile, spawnSync } from "node:child_process";
 import { randomInt } from "node:crypto";
 import { promisify } from "node:util";
-import { requirePrograms, startNamespacedDaemon } from "./namespaced-daemon";
 import { registerCleanup } from "~/test/cleanup";
 import { createTemporaryDirectory } from "~/test/temporary-directory";
+import { requirePrograms, startNamespacedDaemon } from "./namespaced-daemon";
 
 const DOCKERD_PATH = "/usr/sbin/dockerd";
 const BUSYBOX_PATH = "/bin/busybox";

@@ -28,7 +28,8 @@ export async function startNamespacedDaemon(script: string, readyPattern: RegExp
 
   registerCleanup(stopDaemon);
   await waitUntil(() => readyPattern.test(log) || daemon.exitCode !== null);
-  if (daemon.exitCode !== null)
+  if (daemon.exitCode !== null) {
     throw new Error(`the daemon exited with ${daemon.exitCode}: ${log}`);
+  }
   return { getLog: () => log, stopDaemon };
 }

@@ -29,8 +29,9 @@ export async function openLoopbackSocket(host: string, port: number): Promise<So
 export async function listenOnLoopback(server: Server, port = 0): Promise<number> {
   await once(server.listen(port, LOOPBACK_ADDRESS), "listening");
   const address = server.address();
-  if (address === null || typeof address === "string")
+  if (address === null || typeof address === "string") {
     throw new Error(`expected a TCP address, received ${address}`);
+  }
   return address.port;
 }
 

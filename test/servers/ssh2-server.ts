@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { type AuthContext, Server, type ServerConfig, type Session, utils } from "ssh2";
+import { parseHostKey } from "~/lib/ssh/ssh2-host-key";
 import { isAuthorizedKey } from "./authorized-keys";
 import { runSessionCommand } from "./run-session-command";
 import { startTcpServer } from "./sockets";
-import { parseHostKey } from "~/lib/ssh/ssh2-host-key";
 
 interface SshServerOptions extends Pick<ServerConfig, "algorithms"> {
   port?: number;

@@ -21,8 +21,9 @@ function forwardData(
 
   function deliverDueItems(): void {
     while (queue[0] && queue[0].dueAt <= performance.now()) queue.shift()?.deliver();
-    if (queue[0] && !destination.destroyed)
+    if (queue[0] && !destination.destroyed) {
       setTimeout(deliverDueItems, queue[0].dueAt - performance.now());
+    }
   }
 
   function enqueueItem(byteCount: number, deliver: () => void): void {

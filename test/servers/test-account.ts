@@ -42,8 +42,9 @@ export function createTestAccount({
     shells: `${loginShell}\n`,
     ...etcFiles,
   };
-  for (const [name, content] of Object.entries(files))
+  for (const [name, content] of Object.entries(files)) {
     writeFileSync(join(directoryPath, name), content);
+  }
 
   mkdirSync(join(directoryPath, "pam.d"));
   writeFileSync(join(directoryPath, "pam.d", "other"), PAM_CONFIG);

@@ -22,9 +22,6 @@ import {
   lineNumbers,
   type ViewUpdate,
 } from "@codemirror/view";
-import { LINE_WRAPPING } from "./line-wrapping";
-import { createSearchExtension, findMatches, getSearchQuery, selectMatch } from "./search";
-import { createSyntaxExtension } from "./syntax-modes";
 import type {
   EditorCommand,
   EditorEvent,
@@ -34,6 +31,9 @@ import type {
 import type { Syntax } from "~/lib/editor/syntax";
 import type { TextChange } from "~/lib/editor/text-file";
 import { connectToApp } from "~/webview/app-messages";
+import { LINE_WRAPPING } from "./line-wrapping";
+import { createSearchExtension, findMatches, getSearchQuery, selectMatch } from "./search";
+import { createSyntaxExtension } from "./syntax-modes";
 
 const COMMANDS: Record<EditorCommand, (target: EditorView) => unknown> = {
   undo,

@@ -24,8 +24,9 @@ interface SearchState {
 function searchText(text: Text, query: string, startOffset: number): SearchState {
   const matches: SearchState["matches"] = [];
   const cursor = new SearchCursor(text, query, 0, text.length, (value) => value.toLowerCase());
-  while (query !== "" && matches.length < MAX_MATCH_COUNT && !cursor.next().done)
+  while (query !== "" && matches.length < MAX_MATCH_COUNT && !cursor.next().done) {
     matches.push(cursor.value);
+  }
 
   const nextIndex = matches.findIndex(({ from }) => from >= startOffset);
   return { query, matches, matchIndex: matches.length > 0 ? Math.max(0, nextIndex) : -1 };
@@ -76,11 +77,12 @@ export function findMatches(view: EditorView, query: string): void {
 export function selectMatch(view: EditorView, step: number): void {
   const search = view.state.field(searchField);
   const matchCount = search.matches.length;
-  if (matchCount > 0)
+  if (matchCount > 0) {
     showSearch(view, {
       ...search,
       matchIndex: (search.matchIndex + step + matchCount) % matchCount,
     });
+  }
 }
 
 export function createSearchExtension(

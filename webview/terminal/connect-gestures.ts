@@ -1,8 +1,8 @@
 import type { Terminal } from "@xterm/xterm";
+import { clampFontSize, MIN_FONT_SIZE } from "~/lib/terminal/font-size";
 import { getDistance, type Point } from "./cell-geometry";
 import { createTouchScroll } from "./touch-scroll";
 import { createTouchSelection } from "./touch-selection";
-import { clampFontSize, MIN_FONT_SIZE } from "~/lib/terminal/font-size";
 
 const LONG_PRESS_MS = 400;
 const MAX_TAP_DISTANCE = 8;

@@ -1,8 +1,8 @@
 import type { Terminal } from "@xterm/xterm";
-import { connectIme } from "./connect-ime";
 import { encodeKey, type Modifiers } from "~/lib/terminal/encode-key";
 import type { PageEvent } from "~/lib/terminal/page-messages";
 import { needsPasteConfirmation, sanitizePastedText } from "~/lib/terminal/paste-text";
+import { connectIme } from "./connect-ime";
 
 /** Sends typed keys, pasted text and the terminal's own reports to the app, unless `isMuted`. */
 export function connectInput(

@@ -1,13 +1,13 @@
 import "./terminal.css";
 import type { Terminal } from "@xterm/xterm";
+import type { AppMessage, PageEvent, PageMessage } from "~/lib/terminal/page-messages";
+import { connectToApp } from "~/webview/app-messages";
 import { connectGestures } from "./connect-gestures";
 import { connectInput } from "./connect-input";
 import { connectOutput } from "./connect-output";
 import { connectSearch } from "./connect-search";
 import { connectSize } from "./connect-size";
 import { createTerminal } from "./create-terminal";
-import type { AppMessage, PageEvent, PageMessage } from "~/lib/terminal/page-messages";
-import { connectToApp } from "~/webview/app-messages";
 
 function startPage(terminal: Terminal): void {
   let viewId = 0;

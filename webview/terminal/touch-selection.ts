@@ -31,8 +31,9 @@ function findWordRange({ buffer, cols }: Terminal, cellIndex: number): CellRange
 
   const range = { start: cellIndex, end: cellIndex };
   while (continuesWord(range.start)) range.start -= 1;
-  while (range.end + 1 < buffer.active.length * cols && continuesWord(range.end + 1))
+  while (range.end + 1 < buffer.active.length * cols && continuesWord(range.end + 1)) {
     range.end += 1;
+  }
   return range;
 }
 

@@ -218,8 +218,9 @@ describe("a one-time code", () => {
   it("is sent on a new connection when the socket closed during the prompt", async () => {
     const sshServer = await startSshServer({
       handleAuth(context) {
-        if (context.method !== "keyboard-interactive")
+        if (context.method !== "keyboard-interactive") {
           return context.reject(["keyboard-interactive"]);
+        }
         context.prompt("Code:", (answers) => answers[0] === "123456" && context.accept());
       },
     });

@@ -1,7 +1,7 @@
-import { SheetActions } from "./SheetActions";
 import { Button } from "~/components/ui/Button";
 import { Headline } from "~/components/ui/Headline";
 import type { ConfirmationOptions } from "~/hooks/useOverlays";
+import { SheetActions } from "./SheetActions";
 
 interface ConfirmationContentProps {
   options: ConfirmationOptions;

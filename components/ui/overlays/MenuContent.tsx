@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import { SheetTitle } from "./SheetTitle";
 import { ListRow } from "~/components/ui/ListRow";
 import type { MenuItem, MenuOptions } from "~/hooks/useOverlays";
+import { SheetTitle } from "./SheetTitle";
 
 export function MenuContent({
   title,

@@ -2,14 +2,14 @@ import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { type ReactNode, useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { Sheet } from "./Sheet";
-import { Toast, type ToastMessage } from "./Toast";
-import { createOverlays } from "./create-overlays";
-import { createSheetStore } from "./sheet-store";
 import { useErrorText } from "~/hooks/useErrorText";
 import { OpenSheetContext } from "~/hooks/useHasOpenSheet";
 import { useIsInert } from "~/hooks/useIsInert";
 import { OverlaysContext } from "~/hooks/useOverlays";
+import { Sheet } from "./Sheet";
+import { Toast, type ToastMessage } from "./Toast";
+import { createOverlays } from "./create-overlays";
+import { createSheetStore } from "./sheet-store";
 
 /** Renders every sheet and toast as a plain view: a native modal would draw above the lock screen. */
 export function OverlayHost({ children }: { children: ReactNode }) {

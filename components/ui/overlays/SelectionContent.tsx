@@ -1,7 +1,7 @@
 import { View } from "react-native";
-import { SheetTitle } from "./SheetTitle";
 import { ChoiceRow } from "~/components/ui/ChoiceRow";
 import type { SelectionOptions } from "~/hooks/useOverlays";
+import { SheetTitle } from "./SheetTitle";
 
 export function SelectionContent<Value>({
   title,

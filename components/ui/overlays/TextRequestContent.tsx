@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { SheetActions } from "./SheetActions";
-import { SheetTitle } from "./SheetTitle";
 import { Button } from "~/components/ui/Button";
 import { ErrorNotice } from "~/components/ui/ErrorNotice";
 import { TextField } from "~/components/ui/TextField";
 import { useAsyncAction } from "~/hooks/useAsyncAction";
 import type { TextRequestOptions } from "~/hooks/useOverlays";
+import { SheetActions } from "./SheetActions";
+import { SheetTitle } from "./SheetTitle";
 
 export function TextRequestContent({
   options,

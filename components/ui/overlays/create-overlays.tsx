@@ -1,9 +1,9 @@
+import type { Overlays } from "~/hooks/useOverlays";
+import { hasErrorCode } from "~/lib/errors/app-error";
 import { ConfirmationContent } from "./ConfirmationContent";
 import { MenuContent } from "./MenuContent";
 import { SelectionContent } from "./SelectionContent";
 import { TextRequestContent } from "./TextRequestContent";
-import type { Overlays } from "~/hooks/useOverlays";
-import { hasErrorCode } from "~/lib/errors/app-error";
 
 interface OverlayPrimitives extends Pick<Overlays, "showSheet" | "showToast"> {
   showError(error: unknown): void;

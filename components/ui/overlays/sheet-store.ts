@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { Keyboard } from "react-native";
 import { createStore } from "zustand/vanilla";
-import { SHEET_EXIT_DURATION_MS } from "./Sheet";
 import type { Overlays } from "~/hooks/useOverlays";
+import { SHEET_EXIT_DURATION_MS } from "./Sheet";
 
 interface SheetEntry {
   id: number;
