@@ -2,6 +2,7 @@ import { expect } from "@playwright/test";
 import { runCleanups } from "~/test/cleanup";
 import { routeThroughProxy } from "~/test/e2e/route-through-proxy";
 import { test } from "~/test/e2e/terminal-driver";
+import { createTouchDriver } from "~/test/e2e/touch-driver";
 
 test.afterEach(runCleanups);
 
@@ -104,4 +105,13 @@ test.describe("an open session", () => {
       .poll(() => page.evaluate(() => navigator.clipboard.readText()))
       .toBe("/srv/shop/.env");
   });
+});
+
+test("opens a server's terminal on a swipe of its card", async ({ app, page, terminal }) => {
+  await app.openPath();
+  const { y } = await app.getControl(/db-primary/).boundingBox();
+
+  await (await createTouchDriver(page)).swipeLeft({ x: 300, y: y + 40 });
+
+  await expect(terminal.screen).toContainText("admin@db-primary");
 });

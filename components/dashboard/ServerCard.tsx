@@ -7,6 +7,7 @@ import { CpuSparkline } from "~/components/metrics/CpuSparkline";
 import { ServerStatusBadge } from "~/components/servers/ServerStatusBadge";
 import { ServerStatusDot } from "~/components/servers/ServerStatusDot";
 import { Card } from "~/components/ui/Card";
+import { SwipeAction } from "~/components/ui/SwipeAction";
 import { Text } from "~/components/ui/Text";
 import { Touchable } from "~/components/ui/Touchable";
 import { mergeClassNames } from "~/components/ui/merge-class-names";
@@ -50,32 +51,38 @@ export const ServerCard = memo(function ServerCard({ server, isSelected }: Serve
   }
 
   return (
-    <Card className={mergeClassNames("mb-3", isSelected && "border-primary")}>
-      <Touchable
-        className="gap-3 px-4 py-3.5"
-        onPress={() => openServer(server.id)}
-        onLongPress={showMenu}
-      >
-        <View className="-ml-[3px] flex-row items-center gap-2">
-          <ServerStatusDot server={server} />
-          <View className="flex-1">
-            <Text variant="heading" numberOfLines={1}>
-              {server.name}
-            </Text>
-            <Text variant="monoCaption" numberOfLines={1} ellipsizeMode="middle">
-              {formatLogin(server)}
-            </Text>
+    <SwipeAction
+      icon={SquareTerminal}
+      label={t("segments.terminal")}
+      onSwipe={() => openServer(server.id, "terminal")}
+    >
+      <Card className={mergeClassNames("mb-3", isSelected && "border-primary")}>
+        <Touchable
+          className="gap-3 px-4 py-3.5"
+          onPress={() => openServer(server.id)}
+          onLongPress={showMenu}
+        >
+          <View className="-ml-[3px] flex-row items-center gap-2">
+            <ServerStatusDot server={server} />
+            <View className="flex-1">
+              <Text variant="heading" numberOfLines={1}>
+                {server.name}
+              </Text>
+              <Text variant="monoCaption" numberOfLines={1} ellipsizeMode="middle">
+                {formatLogin(server)}
+              </Text>
+            </View>
+            {isLive ? (
+              <CpuSparkline samples={samples} pollSec={server.pollSec} />
+            ) : (
+              <ServerStatusBadge server={server} />
+            )}
           </View>
-          {isLive ? (
-            <CpuSparkline samples={samples} pollSec={server.pollSec} />
-          ) : (
-            <ServerStatusBadge server={server} />
-          )}
-        </View>
-        {latestSample && <ServerCardMetrics sample={latestSample} isStale={!isLive} />}
-        {isLoading && <ServerCardSkeleton />}
-      </Touchable>
-      {error && <ServerCardProblem key={server.id} server={server} />}
-    </Card>
+          {latestSample && <ServerCardMetrics sample={latestSample} isStale={!isLive} />}
+          {isLoading && <ServerCardSkeleton />}
+        </Touchable>
+        {error && <ServerCardProblem key={server.id} server={server} />}
+      </Card>
+    </SwipeAction>
   );
 });

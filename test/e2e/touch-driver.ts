@@ -24,6 +24,13 @@ export async function createTouchDriver(page: Page) {
       await sendTouch("touchEnd");
     },
 
+    async swipeLeft({ x, y }: TouchPoint): Promise<void> {
+      await sendTouch("touchStart", { x, y });
+      for (const distance of [20, 40, 80, 160])
+        await sendTouch("touchMove", { x: x - distance, y });
+      await sendTouch("touchEnd");
+    },
+
     /** Long-presses the first word of the terminal's last span that contains `text`. */
     async selectWord(terminalPage: Page | FrameLocator, text: string): Promise<void> {
       const bounds = await terminalPage.locator(".xterm-rows").getByText(text).last().boundingBox();

@@ -18,6 +18,10 @@ const baseProject = {
     "^~/(.*)$": "<rootDir>/$1",
     "^lucide-react-native/icons/(.*)$":
       "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+    // Metro bundles the library's source. Babel finds no worklets in its CommonJS build.
+    "^react-native-gesture-handler$": "<rootDir>/node_modules/react-native-gesture-handler/src",
+    "^react-native-gesture-handler/(ReanimatedSwipeable)$":
+      "<rootDir>/node_modules/react-native-gesture-handler/src/components/$1",
   },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join("|")})`,
