@@ -62,3 +62,12 @@ test("shows an earlier sample while dragging on a chart", async ({ app, page }) 
 
   await expect(timeLabel).toHaveCount(2);
 });
+
+test("opens the last tab after a restart", async ({ app, page }) => {
+  await app.pressControl("Snippets", "tab");
+  await app.getControl("Snippets", "heading").waitFor();
+
+  await page.goto("/");
+
+  await expect(app.getControl("Snippets", "tab")).toHaveAttribute("aria-selected", "true");
+});

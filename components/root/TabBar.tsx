@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -6,6 +7,7 @@ import { Text } from "~/components/ui/Text";
 import { Touchable } from "~/components/ui/Touchable";
 import { mergeClassNames } from "~/components/ui/merge-class-names";
 import { useIsWideLayout } from "~/hooks/useIsWideLayout";
+import { useLastTab } from "~/hooks/useLastTab";
 import { TABS } from "./tabs";
 
 const RAIL_TOP_MARGIN = 8;
@@ -14,10 +16,16 @@ const RAIL_TOP_MARGIN = 8;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const isRail = useIsWideLayout();
-  const tabs = TABS.filter(({ routeName }) => state.routeNames.includes(routeName));
+  const selectedRouteName = state.routes[state.index]?.name ?? "index";
   const edgePadding = isRail
     ? { paddingTop: insets.top + RAIL_TOP_MARGIN }
     : { paddingRight: insets.right };
+
+  useLastTab(selectedRouteName, (lastRouteName) => {
+    const isAtLaunchRoute = selectedRouteName === "index" && navigation.isFocused();
+    // Unlike `navigation`, `router` queues the action until the navigator is ready.
+    if (isAtLaunchRoute && lastRouteName !== "index") router.navigate(`/${lastRouteName}`);
+  });
 
   return (
     <View
@@ -28,8 +36,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       )}
       style={{ paddingLeft: insets.left, paddingBottom: insets.bottom, ...edgePadding }}
     >
-      {tabs.map(({ routeName, labelKey, icon }) => {
-        const isSelected = state.routes[state.index]?.name === routeName;
+      {TABS.map(({ routeName, labelKey, icon }) => {
+        const isSelected = routeName === selectedRouteName;
         const color = isSelected ? "primary" : "muted-foreground";
         return (
           <Touchable

@@ -28,6 +28,10 @@ function createPreviewApp(page: Page, context: BrowserContext, screenshotDirecto
   }
 
   async function openPath(path = "/"): Promise<void> {
+    // At "/", the app would open the tab that the previous page load ended on.
+    if (page.url() !== "about:blank") {
+      await page.evaluate(() => localStorage.removeItem("store.lastTab"));
+    }
     await page.goto(path);
     await page.getByRole("heading").first().waitFor();
   }
