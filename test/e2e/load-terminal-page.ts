@@ -43,5 +43,6 @@ export async function loadTerminalPage(
   view.attachSession(session);
   view.showKeyboard();
   await waitUntil(() => session.statusStore.getState().cols !== initialStatus.cols);
+  await page.locator("textarea:focus").waitFor({ state: "attached" });
   return { view, devTools, screen: page.locator(".xterm-rows") };
 }

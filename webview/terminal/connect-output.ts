@@ -67,11 +67,8 @@ export function connectOutput(terminal: Terminal, sendEvent: (event: PageEvent) 
 
     /** Takes effect, and calls `onReset`, after the batches that are still queued. */
     resetScreen(modes: number[], onReset: () => void): void {
-      writeReplay(CANCEL_SEQUENCE, () => {
-        terminal.reset();
-        onReset();
-      });
-      writeReplay(SOFT_RESET + buildModeSequence(modes));
+      writeReplay(CANCEL_SEQUENCE, () => terminal.reset());
+      writeReplay(SOFT_RESET + buildModeSequence(modes), onReset);
     },
   };
 }
