@@ -26,8 +26,9 @@ export async function createTouchDriver(page: Page) {
 
     async swipeLeft({ x, y }: TouchPoint): Promise<void> {
       await sendTouch("touchStart", { x, y });
-      for (const distance of [20, 40, 80, 160])
+      for (const distance of [20, 40, 80, 160]) {
         await sendTouch("touchMove", { x: x - distance, y });
+      }
       await sendTouch("touchEnd");
     },
 
