@@ -1,5 +1,6 @@
 import KeyRound from "lucide-react-native/icons/key-round";
 import ServerIcon from "lucide-react-native/icons/server";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AddServerButton } from "~/components/servers/AddServerButton";
 import { ServerPicker } from "~/components/servers/ServerPicker";
@@ -9,6 +10,7 @@ import { NavigationBar } from "~/components/ui/NavigationBar";
 import { ScrollContent } from "~/components/ui/ScrollContent";
 import { Section } from "~/components/ui/Section";
 import { Spinner } from "~/components/ui/Spinner";
+import { Text } from "~/components/ui/Text";
 import { useAsyncAction } from "~/hooks/useAsyncAction";
 import { useOverlays } from "~/hooks/useOverlays";
 import { useServers } from "~/hooks/useServers";
@@ -22,8 +24,10 @@ export function KeyInstallation({ sshKey }: { sshKey: SshKey }) {
   const { keyLoginActions } = useServices();
   const { confirmAction } = useOverlays();
   const servers = useServers();
+  const [targetServerName, setTargetServerName] = useState("");
 
   const installation = useAsyncAction(async (server: Server) => {
+    setTargetServerName(server.name);
     await keyLoginActions.installKey(server.id, sshKey);
     return server;
   });
@@ -57,7 +61,13 @@ export function KeyInstallation({ sshKey }: { sshKey: SshKey }) {
     }
     return (
       <ScrollContent>
-        {error && error.code !== "cancelled" && <ErrorNotice error={error} />}
+        {error && error.code !== "cancelled" && (
+          <ErrorNotice error={error}>
+            <Text variant="mono" className="mt-1.5">
+              {targetServerName}
+            </Text>
+          </ErrorNotice>
+        )}
         <Section title={t("keys.install.chooseServer")}>
           <ServerPicker servers={servers} onSelect={confirmAndInstallKey} />
         </Section>
