@@ -48,7 +48,7 @@ it("saves the terminal font size", async () => {
   const { services } = await renderSettings();
 
   await pressControl(/^Terminal font size/);
-  await pressControl("Larger");
+  await pressControl("Larger text");
 
   expect(services.settingsStore.getState().settings.fontSize).toBe(14);
 });
