@@ -15,10 +15,11 @@ const MAX_COMMAND_BYTES = 120 * BYTES_PER_KILOBYTE;
 
 /**
  * Arguments: interpreter, command, mode, length of the escaped input, path of `setsid` or "".
+ * The first marker starts the command for the app, so a subshell takes the second one's SIGPIPE.
  * The second `cat` of `forward_output` discards output after a disconnect, which prevents SIGPIPE.
  * No newline follows the marker in this text, because sudo quotes the text when it refuses it.
  */
-const SUPERVISOR_SCRIPT = `echo ${COMMAND_START_MARKER}; echo ${COMMAND_START_MARKER} >&2
+const SUPERVISOR_SCRIPT = `echo ${COMMAND_START_MARKER}; (echo ${COMMAND_START_MARKER} >&2)
 if [ "$4" -gt 0 ]; then escaped_input=$(head -c "$4"); [ "\${#escaped_input}" -eq "$4" ] || exit 1; fi
 exec 3<&0 4>&1 </dev/null
 list_process_tree() { echo "$1"; for pid in $(pgrep -P "$1"); do list_process_tree "$pid"; done; }
