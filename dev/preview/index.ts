@@ -1,3 +1,4 @@
+import "./covered-screens.css";
 import "@expo/metro-runtime";
 import { registerApp } from "~/components/register-app";
 import { createPreviewAdapters } from "./create-preview-adapters";
