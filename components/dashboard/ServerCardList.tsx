@@ -1,15 +1,13 @@
-import { FlashList, type ViewToken } from "@shopify/flash-list";
+import type { ViewToken } from "@shopify/flash-list";
 import { useCallback, useMemo, useState } from "react";
 import { RefreshIndicator } from "~/components/ui/RefreshIndicator";
-import { useContentPadding } from "~/hooks/useContentPadding";
+import { VirtualList } from "~/components/ui/VirtualList";
 import { useServerPolling } from "~/hooks/useServerPolling";
 import type { Server } from "~/lib/servers/server";
 import { ServerCard } from "./ServerCard";
 
 /** A card that only passes by during a fast scroll opens no connection. */
 const VIEWABILITY_CONFIG = { minimumViewTime: 100, itemVisiblePercentThreshold: 1 };
-/** A new sort order must not scroll the list to follow its previous first card. */
-const FIXED_SCROLL_OFFSET = { disabled: true };
 
 interface ServerCardListProps {
   servers: Server[];
@@ -42,16 +40,12 @@ export function ServerCardList({
   );
 
   return (
-    <FlashList
+    <VirtualList
       data={servers}
       keyExtractor={(server) => server.id}
       renderItem={({ item }) => (
         <ServerCard server={item} isSelected={item.id === selectedServerId} />
       )}
-      contentContainerStyle={useContentPadding()}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={handleViewableItemsChanged}
       refreshControl={<RefreshIndicator refreshing={isRefreshing} onRefresh={onRefresh} />}

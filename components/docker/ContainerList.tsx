@@ -1,8 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import { View } from "react-native";
 import { RefreshIndicator } from "~/components/ui/RefreshIndicator";
+import { VirtualList } from "~/components/ui/VirtualList";
 import { useAsyncAction } from "~/hooks/useAsyncAction";
-import { useContentPadding } from "~/hooks/useContentPadding";
 import { useServices } from "~/hooks/useServices";
 import type { ContainerListItem } from "~/lib/docker/container-list";
 import type { Server } from "~/lib/servers/server";
@@ -10,9 +9,6 @@ import { ContainerGroupHeader } from "./ContainerGroupHeader";
 import { ContainerRow } from "./ContainerRow";
 import { StaleListNotice } from "./StaleListNotice";
 import { SudoToggleButton } from "./SudoToggleButton";
-
-/** A change of the filter must not scroll the list to follow its previous first row. */
-const FIXED_SCROLL_OFFSET = { disabled: true };
 
 interface ContainerListProps {
   server: Server;
@@ -46,7 +42,7 @@ export function ContainerList({ server, items, isStale }: ContainerListProps) {
   );
 
   return (
-    <FlashList
+    <VirtualList
       testID="container-list"
       data={items}
       keyExtractor={(item) => item.key}
@@ -56,10 +52,6 @@ export function ContainerList({ server, items, isStale }: ContainerListProps) {
       ListFooterComponent={
         server.usesSudoForDocker ? <SudoToggleButton server={server} variant="link" /> : null
       }
-      contentContainerStyle={useContentPadding()}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       refreshControl={<RefreshIndicator refreshing={refresh.isRunning} onRefresh={refresh.run} />}
     />
   );

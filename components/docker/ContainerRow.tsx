@@ -3,11 +3,11 @@ import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { CardSlice } from "~/components/ui/CardSlice";
 import { IconButton } from "~/components/ui/IconButton";
 import { StatusDot } from "~/components/ui/StatusDot";
 import { Text } from "~/components/ui/Text";
 import { Touchable } from "~/components/ui/Touchable";
-import { mergeClassNames } from "~/components/ui/merge-class-names";
 import { useContainerStatusText } from "~/hooks/useContainerStatusText";
 import { useContainerActivity } from "~/hooks/useDockerHost";
 import { useOverlays } from "~/hooks/useOverlays";
@@ -19,7 +19,6 @@ import { useContainerActions } from "./useContainerActions";
 interface ContainerRowProps {
   serverId: string;
   container: Container;
-  /** The first and the last row of a group draw the corners of its card. */
   isFirst: boolean;
   isLast: boolean;
   isStale: boolean;
@@ -46,13 +45,7 @@ export const ContainerRow = memo(function ContainerRow({
   const showActions = () => showMenu({ title: name, subtitle: image, items });
 
   return (
-    <View
-      className={mergeClassNames(
-        "flex-row items-center border-x border-t border-border bg-card",
-        isFirst && "rounded-t-2xl",
-        isLast && "rounded-b-2xl border-b"
-      )}
-    >
+    <CardSlice isFirst={isFirst} isLast={isLast} className="flex-row items-center">
       <Touchable
         className="flex-1 flex-row items-center gap-2.5 py-2.5 pl-3.5"
         onPress={() => router.push(`/servers/${serverId}/containers/${id}`)}
@@ -92,6 +85,6 @@ export const ContainerRow = memo(function ContainerRow({
         isBusy={pendingAction !== undefined}
         onPress={showActions}
       />
-    </View>
+    </CardSlice>
   );
 });

@@ -1,11 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CommandCard } from "~/components/snippets/CommandCard";
 import { ErrorNotice } from "~/components/ui/ErrorNotice";
 import { NavigationBar } from "~/components/ui/NavigationBar";
-import { useContentPadding } from "~/hooks/useContentPadding";
+import { VirtualList } from "~/components/ui/VirtualList";
 import { useServices } from "~/hooks/useServices";
 import { describeRun } from "~/lib/snippets/describe-run";
 import type { Snippet } from "~/lib/snippets/snippet";
@@ -15,9 +14,6 @@ import { RerunActions } from "./RerunActions";
 import { RunSummary } from "./RunSummary";
 import { ServerPane } from "./ServerPane";
 import { StopButton } from "./StopButton";
-
-/** The summary appears above the first pane, and must not be scrolled out of view. */
-const FIXED_SCROLL_OFFSET = { disabled: true };
 
 /** One run: its command, its summary and a pane for each server. */
 export function RunDetail({ snapshot, snippet }: { snapshot: LiveSnapshot; snippet: Snippet }) {
@@ -44,7 +40,7 @@ export function RunDetail({ snapshot, snippet }: { snapshot: LiveSnapshot; snipp
         {isActive && <StopButton runId={run.id} />}
       </NavigationBar>
       <View className="w-full max-w-[880px] flex-1 self-center">
-        <FlashList
+        <VirtualList
           data={category ? filterResults(run, category) : run.results}
           keyExtractor={({ serverId }) => serverId}
           renderItem={({ item }) => (
@@ -57,8 +53,6 @@ export function RunDetail({ snapshot, snippet }: { snapshot: LiveSnapshot; snipp
             />
           )}
           ListHeaderComponent={header}
-          contentContainerStyle={useContentPadding()}
-          maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
         />
       </View>
       {!isActive && <RerunActions snippet={snippet} run={run} />}

@@ -1,9 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
-import { type RefreshControlProps, View } from "react-native";
-import { useContentPadding } from "~/hooks/useContentPadding";
+import type { RefreshControlProps } from "react-native";
+import { CardSlice } from "./CardSlice";
 import { ContentColumn } from "./ContentColumn";
-import { mergeClassNames } from "./merge-class-names";
+import { VirtualList } from "./VirtualList";
 
 interface VirtualListCardProps<Item> {
   items: Item[];
@@ -20,28 +19,16 @@ export function VirtualListCard<Item>({
   refreshControl,
   renderRow,
 }: VirtualListCardProps<Item>) {
-  const padding = useContentPadding();
-
   return (
     <ContentColumn className="flex-1">
-      <FlashList
+      <VirtualList
         data={items}
-        contentContainerStyle={padding}
         ListHeaderComponent={header}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         renderItem={({ item, index }) => (
-          <View
-            className={mergeClassNames(
-              "overflow-hidden border-x border-t border-border bg-card",
-              index === 0 && "rounded-t-2xl",
-              index === items.length - 1 && "rounded-b-2xl border-b"
-            )}
-          >
+          <CardSlice isFirst={index === 0} isLast={index === items.length - 1}>
             {renderRow(item)}
-          </View>
+          </CardSlice>
         )}
       />
     </ContentColumn>
