@@ -1,10 +1,7 @@
-import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
-import { MatchControls } from "~/components/ui/MatchControls";
-import { SearchField } from "~/components/ui/SearchField";
-import { useBackButton } from "~/hooks/useBackButton";
+import { MatchSearchField } from "~/components/ui/MatchSearchField";
 import type { EditorView } from "~/stores/files/editor-view";
 
 export function EditorSearchBar({ view, onClose }: { view: EditorView; onClose(): void }) {
@@ -12,27 +9,20 @@ export function EditorSearchBar({ view, onClose }: { view: EditorView; onClose()
   const [query, setQuery] = useState("");
   const { loadCount, ...searchResult } = useStore(view.pageStore);
 
-  useBackButton(onClose, useIsFocused());
   useEffect(() => {
     view.postMessage({ type: "search", query });
     return () => view.postMessage({ type: "search", query: "" });
   }, [loadCount, query, view]);
 
   return (
-    <SearchField
+    <MatchSearchField
+      {...searchResult}
       label={t("editor.search")}
       value={query}
       className="px-4 pb-3"
       onChangeText={setQuery}
       onClose={onClose}
-      trailing={
-        query !== "" && (
-          <MatchControls
-            {...searchResult}
-            onStep={(step) => view.postMessage({ type: "selectMatch", step })}
-          />
-        )
-      }
+      onStep={(step) => view.postMessage({ type: "selectMatch", step })}
     />
   );
 }

@@ -1,11 +1,8 @@
-import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { MatchControls } from "~/components/ui/MatchControls";
-import { SearchField } from "~/components/ui/SearchField";
-import { useBackButton } from "~/hooks/useBackButton";
+import { MatchSearchField } from "~/components/ui/MatchSearchField";
 import type { SearchDirection } from "~/lib/terminal/page-messages";
 import type { TerminalView } from "~/stores/terminal/terminal-view";
 
@@ -17,28 +14,21 @@ export function TerminalSearchBar({ view, onClose }: { view: TerminalView; onClo
   const findMatch = (direction: SearchDirection) =>
     view.postMessage({ type: "search", query, direction });
 
-  useBackButton(onClose, useIsFocused());
   useEffect(() => {
     view.postMessage({ type: "search", query, direction: "older" });
     return () => view.postMessage({ type: "search", query: "", direction: "older" });
   }, [query, view]);
 
-  const matchControls = (
-    <MatchControls
-      matchIndex={matchIndex}
-      matchCount={matchCount}
-      onStep={(step) => findMatch(step < 0 ? "older" : "newer")}
-    />
-  );
-
   return (
     <View className="flex-1 pl-2.5">
-      <SearchField
+      <MatchSearchField
         label={t("terminal.search.label")}
         value={query}
         onChangeText={setQuery}
         onClose={onClose}
-        trailing={query === "" ? undefined : matchControls}
+        matchIndex={matchIndex}
+        matchCount={matchCount}
+        onStep={(step) => findMatch(step < 0 ? "older" : "newer")}
       />
     </View>
   );

@@ -1,21 +1,24 @@
+import { useIsFocused } from "expo-router";
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useBackButton } from "~/hooks/useBackButton";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { TextField, type TextFieldProps } from "./TextField";
 
-interface SearchFieldProps extends Pick<
+export interface SearchFieldProps extends Pick<
   TextFieldProps,
-  "label" | "value" | "onChangeText" | "onSubmitEditing" | "trailing" | "className"
+  "label" | "value" | "onChangeText" | "trailing" | "className"
 > {
   onClose(): void;
 }
 
-/** The field that a search button opens. It takes the focus when it mounts. */
+/** The field that a search button opens. It takes the focus, and Android's back button closes it. */
 export function SearchField({ onClose, trailing, ...props }: SearchFieldProps) {
   const { t } = useTranslation();
+  useBackButton(onClose, useIsFocused());
 
   return (
     <TextField

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
-import { Dimensions } from "react-native";
+import { BackHandler, Dimensions } from "react-native";
 import { ServicesProvider } from "~/components/root/ServicesProvider";
 import { createAppInstanceStore } from "~/stores/app-instance-store";
 import { registerCleanup } from "~/test/cleanup";
@@ -33,6 +33,14 @@ export async function pressControl(name: string | RegExp, role = "button") {
   await flushUpdates();
 }
 
+/** Calls the newest handler of Android's back button, and returns whether it consumed the press. */
+export async function pressBackButton() {
+  const [, handleBack] = jest.mocked(BackHandler.addEventListener).mock.lastCall;
+  const isHandled = await act(async () => handleBack());
+  await flushUpdates();
+  return isHandled;
+}
+
 export async function fillField(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime(0);
@@ -53,6 +61,7 @@ export async function renderApp({
   if (isSetupComplete) services.settingsStore.getState().updateSettings({ isSetupComplete });
   for (const server of servers) await services.serverActions.saveServer(server, TEST_SECRET);
 
+  jest.spyOn(BackHandler, "addEventListener");
   Dimensions.set({ window });
   renderRouter("./app", {
     wrapper: ({ children }) => (

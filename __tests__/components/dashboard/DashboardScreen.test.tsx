@@ -6,6 +6,7 @@ import {
   advanceTime,
   fillField,
   PHONE_WINDOW,
+  pressBackButton,
   pressControl,
   renderApp,
   resizeWindow,
@@ -148,6 +149,15 @@ describe("filters", () => {
     await fillField("Search servers", "mail");
 
     expect(screen.getByText("No matches")).toBeOnTheScreen();
+  });
+
+  it("closes the search on Android's back button", async () => {
+    await renderDashboard({ servers });
+    await pressControl("Search");
+
+    await pressBackButton();
+
+    expect(screen.queryByLabelText("Search servers")).toBeNull();
   });
 });
 

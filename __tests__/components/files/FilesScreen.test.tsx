@@ -1,6 +1,11 @@
 import { act, screen } from "@testing-library/react-native";
-import { BackHandler } from "react-native";
-import { fillField, flushUpdates, pressControl, renderApp } from "~/test/jest/render-app";
+import {
+  fillField,
+  flushUpdates,
+  pressBackButton,
+  pressControl,
+  renderApp,
+} from "~/test/jest/render-app";
 import { pressEntry, pressMenuItem, renderFiles } from "~/test/jest/render-files";
 
 it("offers to add a server when none exists", async () => {
@@ -35,11 +40,9 @@ it("opens a link to a directory", async () => {
 });
 
 it("goes up one directory on Android's back button", async () => {
-  const addListener = jest.spyOn(BackHandler, "addEventListener");
   await renderFiles({ "/home/guest/file": "" });
 
-  act(() => void addListener.mock.lastCall[1]());
-  await flushUpdates();
+  await pressBackButton();
 
   expect(screen.getByText("guest")).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { BackHandler, Platform } from "react-native";
+import { Platform } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 import { createTestAdapters } from "~/test/fakes/create-test-adapters";
 import { enterPin, setForeground } from "~/test/jest/lock-actions";
@@ -7,6 +7,7 @@ import {
   advanceTime,
   fillField,
   flushUpdates,
+  pressBackButton,
   pressControl,
   renderApp,
 } from "~/test/jest/render-app";
@@ -119,12 +120,11 @@ it("holds a prompt back until the unlock", async () => {
 });
 
 it("keeps the back button from a sheet that opens below the lock", async () => {
-  const addListener = jest.spyOn(BackHandler, "addEventListener");
   const { services } = await renderLockedApp();
   await requestPassword(services);
-  const [, handleBack] = addListener.mock.lastCall;
+  const isHandled = await pressBackButton();
 
-  expect(handleBack()).toBe(true);
+  expect(isHandled).toBe(true);
   expect(services.promptStore.getState().prompts).toHaveLength(1);
 });
 

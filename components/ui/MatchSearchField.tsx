@@ -2,6 +2,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "./IconButton";
+import { SearchField, type SearchFieldProps } from "./SearchField";
 import { Text } from "./Text";
 
 const STEP_BUTTONS = [
@@ -9,18 +10,23 @@ const STEP_BUTTONS = [
   { step: 1, icon: ChevronDown, labelKey: "common.nextMatch" },
 ] as const;
 
-interface MatchControlsProps {
+interface MatchSearchFieldProps extends Omit<SearchFieldProps, "trailing"> {
   /** -1 when no match is selected. */
   matchIndex: number;
   matchCount: number;
   onStep(step: -1 | 1): void;
 }
 
-/** The match counter and its arrows, for the `trailing` slot of a `SearchField`. */
-export function MatchControls({ matchIndex, matchCount, onStep }: MatchControlsProps) {
+/** A `SearchField` that counts the matches in a text and steps through them. */
+export function MatchSearchField({
+  matchIndex,
+  matchCount,
+  onStep,
+  ...fieldProps
+}: MatchSearchFieldProps) {
   const { t } = useTranslation();
 
-  return (
+  const matchControls = (
     <>
       <Text
         variant="monoCaption"
@@ -41,4 +47,6 @@ export function MatchControls({ matchIndex, matchCount, onStep }: MatchControlsP
       ))}
     </>
   );
+
+  return <SearchField {...fieldProps} trailing={fieldProps.value ? matchControls : undefined} />;
 }
