@@ -1,9 +1,9 @@
-import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { NoNetworkNotice } from "~/components/polling/NoNetworkNotice";
 import { Button } from "~/components/ui/Button";
 import { ErrorNotice } from "~/components/ui/ErrorNotice";
-import { Notice } from "~/components/ui/Notice";
+import { NOTICE_BUTTON_PROPS } from "~/components/ui/Notice";
 import { useAppStatus } from "~/hooks/useAppStatus";
 import { useOverlays } from "~/hooks/useOverlays";
 import { useServices } from "~/hooks/useServices";
@@ -29,20 +29,11 @@ export function DashboardNotices() {
   if (hasNetwork && !storageError) return null;
   return (
     <View className="gap-3 px-4 pb-3">
-      {!hasNetwork && (
-        <Notice
-          tone="warning"
-          icon={WifiOff}
-          title={t("dashboard.noNetwork.title")}
-          message={t("dashboard.noNetwork.message")}
-        />
-      )}
+      {!hasNetwork && <NoNetworkNotice message={t("dashboard.noNetwork.message")} />}
       {storageError && (
         <ErrorNotice error={storageError}>
           <Button
-            variant="outline"
-            size="small"
-            className="mt-3 self-start"
+            {...NOTICE_BUTTON_PROPS}
             label={t("dashboard.archive.action")}
             onPress={() => runAction(archiveUnreadableData)}
           />

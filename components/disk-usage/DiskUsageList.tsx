@@ -7,7 +7,7 @@ import { Button } from "~/components/ui/Button";
 import { Card } from "~/components/ui/Card";
 import { CopyButton } from "~/components/ui/CopyButton";
 import { EmptyState } from "~/components/ui/EmptyState";
-import { Notice } from "~/components/ui/Notice";
+import { Notice, NOTICE_BUTTON_PROPS } from "~/components/ui/Notice";
 import { Text } from "~/components/ui/Text";
 import { VirtualListCard } from "~/components/ui/VirtualListCard";
 import { useCopyText } from "~/hooks/useCopyText";
@@ -80,13 +80,7 @@ export function DiskUsageList({
           message={t("diskUsage.partial.message")}
         >
           {!usesSudo && (
-            <Button
-              variant="outline"
-              size="small"
-              label={t("diskUsage.useSudo")}
-              className="mt-3 self-start"
-              onPress={onUseSudo}
-            />
+            <Button {...NOTICE_BUTTON_PROPS} label={t("diskUsage.useSudo")} onPress={onUseSudo} />
           )}
         </Notice>
       )}

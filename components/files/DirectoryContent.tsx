@@ -8,6 +8,7 @@ import { EmptyState } from "~/components/ui/EmptyState";
 import { ErrorNotice } from "~/components/ui/ErrorNotice";
 import { ErrorState } from "~/components/ui/ErrorState";
 import { NoResultsState } from "~/components/ui/NoResultsState";
+import { NOTICE_BUTTON_PROPS } from "~/components/ui/Notice";
 import { RefreshIndicator } from "~/components/ui/RefreshIndicator";
 import { Text } from "~/components/ui/Text";
 import { VirtualListCard } from "~/components/ui/VirtualListCard";
@@ -68,13 +69,11 @@ export function DirectoryContent({ server, directory, list, renderRow }: Directo
   const staleNotice = (
     <View className="pb-3">
       <ErrorNotice error={error}>
-        <Text variant="secondary" className="mb-3 mt-1">
+        <Text variant="secondary" className="mt-1">
           {t("files.stale")}
         </Text>
         <Button
-          variant="outline"
-          size="small"
-          className="self-start"
+          {...NOTICE_BUTTON_PROPS}
           label={t("common.retry")}
           isBusy={refresh.isRunning}
           onPress={refresh.run}

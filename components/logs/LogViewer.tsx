@@ -11,6 +11,7 @@ import { EmptyState } from "~/components/ui/EmptyState";
 import { ErrorNotice } from "~/components/ui/ErrorNotice";
 import { IconButton } from "~/components/ui/IconButton";
 import { NavigationBar } from "~/components/ui/NavigationBar";
+import { NOTICE_BUTTON_PROPS } from "~/components/ui/Notice";
 import { Spinner } from "~/components/ui/Spinner";
 import { useLogNavigation } from "~/hooks/useLogNavigation";
 import { useLogStore } from "~/hooks/useLogStore";
@@ -92,13 +93,7 @@ export function LogViewer({ server, title, source }: LogViewerProps) {
       {hasLines && error && (
         <View className="px-4 pb-3">
           <ErrorNotice error={error}>
-            <Button
-              variant="outline"
-              size="small"
-              label={t("common.retry")}
-              className="mt-3 self-start"
-              onPress={reloadLines}
-            />
+            <Button {...NOTICE_BUTTON_PROPS} label={t("common.retry")} onPress={reloadLines} />
           </ErrorNotice>
         </View>
       )}

@@ -1,8 +1,8 @@
-import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTranslation } from "react-i18next";
+import { NoNetworkNotice } from "~/components/polling/NoNetworkNotice";
 import { ServerRemedyButton } from "~/components/servers/ServerRemedyButton";
 import { ErrorNotice } from "~/components/ui/ErrorNotice";
-import { Notice } from "~/components/ui/Notice";
+import { NOTICE_BUTTON_PROPS } from "~/components/ui/Notice";
 import { Text } from "~/components/ui/Text";
 import { useLastSeenText } from "~/hooks/useLastSeenText";
 import { useServerState } from "~/hooks/useServerState";
@@ -15,14 +15,7 @@ export function StaleDataNotice({ server }: { server: Server }) {
   const lastSeenText = useLastSeenText(server);
 
   if (state === "noNetwork") {
-    return (
-      <Notice
-        tone="warning"
-        icon={WifiOff}
-        title={t("dashboard.noNetwork.title")}
-        message={lastSeenText ?? undefined}
-      />
-    );
+    return <NoNetworkNotice message={lastSeenText ?? undefined} />;
   }
   if (!error) return null;
 
@@ -31,12 +24,7 @@ export function StaleDataNotice({ server }: { server: Server }) {
       <Text variant="secondary" className="mt-1">
         {lastSeenText}
       </Text>
-      <ServerRemedyButton
-        server={server}
-        variant="outline"
-        size="small"
-        className="mt-3 self-start"
-      />
+      <ServerRemedyButton server={server} {...NOTICE_BUTTON_PROPS} />
     </ErrorNotice>
   );
 }

@@ -1,13 +1,13 @@
-import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTranslation } from "react-i18next";
 import { ErrorNotice } from "~/components/ui/ErrorNotice";
-import { Notice } from "~/components/ui/Notice";
+import { NOTICE_BUTTON_PROPS } from "~/components/ui/Notice";
 import { Text } from "~/components/ui/Text";
 import { useAppStatus } from "~/hooks/useAppStatus";
 import { useCurrentTime } from "~/hooks/useCurrentTime";
 import { useFormatters } from "~/hooks/useFormatters";
 import type { PolledResource } from "~/hooks/usePolledResource";
 import type { Server } from "~/lib/servers/server";
+import { NoNetworkNotice } from "./NoNetworkNotice";
 import { RefreshButton } from "./RefreshButton";
 
 interface StaleContentNoticeProps {
@@ -27,27 +27,18 @@ export function StaleContentNotice({ server, resource }: StaleContentNoticeProps
   });
 
   if (!hasNetwork || !error) {
-    return (
-      <Notice
-        tone="warning"
-        icon={WifiOff}
-        title={t("dashboard.noNetwork.title")}
-        message={ageText}
-      />
-    );
+    return <NoNetworkNotice message={ageText} />;
   }
 
   return (
     <ErrorNotice error={error}>
-      <Text variant="secondary" className="mb-3 mt-1">
+      <Text variant="secondary" className="mt-1">
         {ageText}
       </Text>
       <RefreshButton
         server={server}
         error={error}
-        variant="outline"
-        size="small"
-        className="self-start"
+        {...NOTICE_BUTTON_PROPS}
         onRefresh={refreshData}
       />
     </ErrorNotice>

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { ServerRemedyButton } from "~/components/servers/ServerRemedyButton";
 import { Button } from "~/components/ui/Button";
 import { ErrorDetails } from "~/components/ui/ErrorDetails";
+import { NOTICE_BUTTON_PROPS } from "~/components/ui/Notice";
 import { Text } from "~/components/ui/Text";
 import { useErrorText } from "~/hooks/useErrorText";
 import { AppError } from "~/lib/errors/app-error";
@@ -13,8 +14,6 @@ import { hasSudoPasswordError } from "~/lib/snippets/output-text";
 import type { RunOutput } from "~/lib/snippets/run-output";
 import { getResultCategory, type ServerResult } from "~/lib/snippets/snippet-run";
 import { type ColorName, getTintColor } from "~/lib/theme";
-
-const BUTTON_PROPS = { variant: "outline", size: "small", className: "mt-2 self-start" } as const;
 
 interface NoteProps {
   color: ColorName;
@@ -49,16 +48,18 @@ interface ResultNoteProps {
 export function ResultNote({ snippetId, server, result, output }: ResultNoteProps) {
   const { t } = useTranslation();
   const router = useRouter();
-  const describeError = useErrorText();
+  const getErrorText = useErrorText();
   const { error, status } = result;
 
   if (error) {
-    const { details, ...text } = describeError(
+    const { details, ...text } = getErrorText(
       new AppError(error.code, error.message, error.options)
     );
     return (
       <Note color="destructive" {...text}>
-        {server.status === "authFailed" && <ServerRemedyButton {...BUTTON_PROPS} server={server} />}
+        {server.status === "authFailed" && (
+          <ServerRemedyButton {...NOTICE_BUTTON_PROPS} server={server} />
+        )}
         <ErrorDetails details={details} />
       </Note>
     );
@@ -77,7 +78,7 @@ export function ResultNote({ snippetId, server, result, output }: ResultNoteProp
       message={t("snippets.sudoHint", { setting: t("snippets.form.sudo") })}
     >
       <Button
-        {...BUTTON_PROPS}
+        {...NOTICE_BUTTON_PROPS}
         label={t("snippets.edit")}
         onPress={() => router.navigate(`/snippets/${snippetId}/edit`)}
       />

@@ -1,8 +1,7 @@
-import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { NoNetworkNotice } from "~/components/polling/NoNetworkNotice";
 import { ErrorNotice } from "~/components/ui/ErrorNotice";
-import { Notice } from "~/components/ui/Notice";
 import { useAppStatus } from "~/hooks/useAppStatus";
 import { FORM_MAX_WIDTH } from "~/lib/theme";
 
@@ -18,12 +17,7 @@ export function SnippetNotices() {
         {storageErrors.length > 0 ? (
           <ErrorNotice error={storageErrors[0]} />
         ) : (
-          <Notice
-            tone="warning"
-            icon={WifiOff}
-            title={t("dashboard.noNetwork.title")}
-            message={t("snippets.noNetwork")}
-          />
+          <NoNetworkNotice message={t("snippets.noNetwork")} />
         )}
       </View>
     </View>

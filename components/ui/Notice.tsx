@@ -15,6 +15,13 @@ export const TONES = {
   error: { icon: TriangleAlert, color: "destructive" },
 } as const;
 
+/** The style of a button below a notice's text. */
+export const NOTICE_BUTTON_PROPS = {
+  variant: "outline",
+  size: "small",
+  className: "mt-3 self-start",
+} as const;
+
 interface NoticeProps {
   tone: keyof typeof TONES;
   title: string;
