@@ -1,9 +1,11 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { OptionalServerRow } from "~/components/servers/OptionalServerRow";
 import { PollIntervalRow } from "~/components/servers/PollIntervalRow";
 import { ListCard } from "~/components/ui/ListCard";
 import { Section } from "~/components/ui/Section";
-import { JumpHostRow } from "./JumpHostRow";
+import { useServers } from "~/hooks/useServers";
+import { listJumpHostOptions } from "~/lib/servers/jump-hosts";
 import { StartupCommandRow } from "./StartupCommandRow";
 import { TagsRow } from "./TagsRow";
 import type { ServerFormPartProps } from "./server-form-props";
@@ -14,6 +16,7 @@ interface OptionFieldsProps extends ServerFormPartProps {
 
 export function OptionFields({ form: { control }, savedServerId }: OptionFieldsProps) {
   const { t } = useTranslation();
+  const servers = useServers();
   const tags = useController({ control, name: "tags" }).field;
   const pollSec = useController({ control, name: "pollSec" }).field;
   const jumpServerId = useController({ control, name: "jumpServerId" }).field;
@@ -27,9 +30,12 @@ export function OptionFields({ form: { control }, savedServerId }: OptionFieldsP
           pollSec={Number(pollSec.value)}
           onChange={(value) => pollSec.onChange(String(value))}
         />
-        <JumpHostRow
-          serverId={savedServerId}
-          jumpServerId={jumpServerId.value}
+        <OptionalServerRow
+          title={t("serverForm.jumpHost.title")}
+          description={t("serverForm.jumpHost.message")}
+          noServerLabel={t("serverForm.jumpHost.direct")}
+          serverId={jumpServerId.value}
+          listOptions={() => listJumpHostOptions(servers, savedServerId)}
           onChange={jumpServerId.onChange}
         />
         <StartupCommandRow command={startupCommand.value} onChange={startupCommand.onChange} />

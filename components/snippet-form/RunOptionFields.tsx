@@ -1,13 +1,15 @@
 import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { OptionalServerRow } from "~/components/servers/OptionalServerRow";
 import { ListCard } from "~/components/ui/ListCard";
 import { Section } from "~/components/ui/Section";
 import { SwitchRow } from "~/components/ui/SwitchRow";
+import { useServers } from "~/hooks/useServers";
 import type { SnippetSettings } from "~/lib/snippets/snippet";
-import { DefaultServerRow } from "./DefaultServerRow";
 
 export function RunOptionFields({ control }: { control: Control<SnippetSettings> }) {
   const { t } = useTranslation();
+  const servers = useServers();
   const defaultServerId = useController({ control, name: "defaultServerId" }).field;
   const confirm = useController({ control, name: "confirm" }).field;
   const usesSudo = useController({ control, name: "usesSudo" }).field;
@@ -15,7 +17,13 @@ export function RunOptionFields({ control }: { control: Control<SnippetSettings>
   return (
     <Section title={t("serverForm.options")}>
       <ListCard>
-        <DefaultServerRow serverId={defaultServerId.value} onChange={defaultServerId.onChange} />
+        <OptionalServerRow
+          title={t("snippets.form.defaultServer")}
+          noServerLabel={t("snippets.noDefaultServer")}
+          serverId={defaultServerId.value}
+          listOptions={() => servers}
+          onChange={defaultServerId.onChange}
+        />
         <SwitchRow
           title={t("snippets.form.confirm")}
           subtitle={t("snippets.form.confirmHint")}

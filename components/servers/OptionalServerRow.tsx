@@ -1,24 +1,39 @@
 import { useTranslation } from "react-i18next";
-import { ServerPicker } from "~/components/servers/ServerPicker";
 import { Card } from "~/components/ui/Card";
 import { ChoiceRow } from "~/components/ui/ChoiceRow";
 import { ListRow } from "~/components/ui/ListRow";
 import { SheetTitle } from "~/components/ui/overlays/SheetTitle";
 import { useOverlays } from "~/hooks/useOverlays";
-import { useServer, useServers } from "~/hooks/useServers";
+import { useServer } from "~/hooks/useServers";
+import type { Server } from "~/lib/servers/server";
+import { ServerPicker } from "./ServerPicker";
 
-interface DefaultServerRowProps {
+interface OptionalServerRowProps {
+  title: string;
+  /** Shown below the sheet's title. */
+  description?: string;
+  /** The label of the choice that selects no server. */
+  noServerLabel: string;
   serverId: string | null;
+  listOptions(): Server[];
   onChange(serverId: string | null): void;
 }
 
-export function DefaultServerRow({ serverId, onChange }: DefaultServerRowProps) {
+/** A form row whose sheet selects one server or none. */
+export function OptionalServerRow({
+  title,
+  description,
+  noServerLabel,
+  serverId,
+  listOptions,
+  onChange,
+}: OptionalServerRowProps) {
   const { t } = useTranslation();
   const { showSheet } = useOverlays();
-  const servers = useServers();
-  const title = t("snippets.form.defaultServer");
 
   function renderSheet(closeSheet: () => void) {
+    const servers = listOptions();
+
     function selectServer(selectedId: string | null): void {
       closeSheet();
       onChange(selectedId);
@@ -26,11 +41,11 @@ export function DefaultServerRow({ serverId, onChange }: DefaultServerRowProps) 
 
     return (
       <>
-        <SheetTitle title={title} />
+        <SheetTitle title={title} subtitle={description} />
         <Card>
           <ChoiceRow
             role="radio"
-            title={t("snippets.noDefaultServer")}
+            title={noServerLabel}
             isSelected={serverId === null}
             onPress={() => selectServer(null)}
           />
