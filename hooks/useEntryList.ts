@@ -2,6 +2,7 @@ import { useDeferredValue, useMemo, useState } from "react";
 import { useStore } from "zustand";
 import type { DirectoryEntry } from "~/lib/files/directory-entries";
 import { filterEntries, sortEntries } from "~/lib/files/entry-list";
+import { toggleItems } from "~/lib/toggle-items";
 import { useServices } from "./useServices";
 
 export type EntryList = ReturnType<typeof useEntryList>;
@@ -30,13 +31,7 @@ export function useEntryList(entries: DirectoryEntry[] | null) {
     selectEntries: (selection: DirectoryEntry[]) =>
       setSelectedNames(new Set(selection.map(({ name }) => name))),
     endSelection: () => setSelectedNames(null),
-
-    toggleEntry({ name }: DirectoryEntry): void {
-      setSelectedNames((previousNames) => {
-        const names = new Set(previousNames);
-        if (!names.delete(name)) names.add(name);
-        return names;
-      });
-    },
+    toggleEntry: ({ name }: DirectoryEntry) =>
+      setSelectedNames((names) => toggleItems(names ?? [], [name])),
   };
 }

@@ -7,7 +7,6 @@ import { useCurrentTime } from "~/hooks/useCurrentTime";
 import { useFormatters } from "~/hooks/useFormatters";
 import type { Inspection } from "~/lib/docker/parse-inspection";
 import { MISSING_VALUE } from "~/lib/i18n/create-formatters";
-import { StackedRow } from "./StackedRow";
 
 function RowSection({ title, children }: { title: string; children: ReactElement[] }) {
   if (children.length === 0) return null;
@@ -60,8 +59,9 @@ export function ConfigurationSections({ inspection }: { inspection: Inspection }
       </RowSection>
       <RowSection title={t("docker.detail.mounts")}>
         {inspection.mounts.map(({ source, destination, isReadOnly }) => (
-          <StackedRow
+          <DetailRow
             key={destination}
+            isLabelMonospace
             label={isReadOnly ? `${destination} · ${t("docker.detail.readOnly")}` : destination}
             value={source}
           />

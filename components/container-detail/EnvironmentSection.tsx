@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "~/components/ui/Button";
+import { DetailRow } from "~/components/ui/DetailRow";
 import { ListCard } from "~/components/ui/ListCard";
 import { Section } from "~/components/ui/Section";
 import type { Inspection } from "~/lib/docker/parse-inspection";
-import { StackedRow } from "./StackedRow";
 
 /** Its length is fixed, so that it reveals nothing about the value. */
 const MASKED_VALUE = "••••••••";
@@ -29,7 +29,12 @@ export function EnvironmentSection({ variables }: { variables: Inspection["env"]
     >
       <ListCard>
         {variables.map(({ key, value }, index) => (
-          <StackedRow key={index} label={key} value={isRevealed ? value : MASKED_VALUE} />
+          <DetailRow
+            key={index}
+            isLabelMonospace
+            label={key}
+            value={isRevealed ? value : MASKED_VALUE}
+          />
         ))}
       </ListCard>
     </Section>

@@ -14,6 +14,7 @@ import type { Finding } from "~/lib/health/findings";
 import { getDiskUsageRoute, getProcessesRoute, getUnitRoute } from "~/lib/health/routes";
 import type { Formatters } from "~/lib/i18n/create-formatters";
 import { formatUnitName } from "~/lib/systemd/unit";
+import { joinNames } from "~/lib/text/join-names";
 import type { ColorName } from "~/lib/theme";
 import type en from "~/locales/en.json";
 
@@ -38,11 +39,6 @@ interface NextStep {
   name: keyof typeof en.health.steps;
   /** Absent for advice that no screen of the app follows up. */
   route?: string;
-}
-
-function joinNames(names: string[]): string {
-  const text = names.slice(0, MAX_NAME_COUNT).join(", ");
-  return names.length > MAX_NAME_COUNT ? `${text} +${names.length - MAX_NAME_COUNT}` : text;
 }
 
 export function describeFinding(finding: Finding, t: TFunction, formatters: Formatters): string {
@@ -70,13 +66,15 @@ export function describeFinding(finding: Finding, t: TFunction, formatters: Form
     case "failedUnits":
       return t("health.findings.failedUnits", {
         count: finding.unitNames.length,
-        names: joinNames(finding.unitNames.map(formatUnitName)),
+        names: joinNames(finding.unitNames.map(formatUnitName), MAX_NAME_COUNT),
       });
     case "rebooted":
       return t("health.findings.rebooted", { age: formatAge(finding.uptimeSec * 1000) });
     case "rebootRequired":
       return finding.packageNames.length > 0
-        ? t("health.findings.rebootRequiredBy", { names: joinNames(finding.packageNames) })
+        ? t("health.findings.rebootRequiredBy", {
+            names: joinNames(finding.packageNames, MAX_NAME_COUNT),
+          })
         : t("health.findings.rebootRequired");
     default:
       return t(`health.findings.${finding.kind}`, { percent: formatPercent(finding.timePct) });

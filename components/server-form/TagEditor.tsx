@@ -10,6 +10,7 @@ import { SheetTitle } from "~/components/ui/overlays/SheetTitle";
 import { useServers } from "~/hooks/useServers";
 import { tagsField } from "~/lib/servers/server-form";
 import { listTags } from "~/lib/servers/server-list";
+import { toggleItems } from "~/lib/toggle-items";
 import { getValidationMessage } from "~/lib/validation/fields";
 
 interface TagEditorProps {
@@ -36,11 +37,6 @@ export function TagEditor({ initialTags, onChange, onClose }: TagEditorProps) {
     return true;
   }
 
-  function toggleTag(tag: string): void {
-    const otherTags = selectedTags.filter((selectedTag) => selectedTag !== tag);
-    applyTags(selectedTags.includes(tag) ? otherTags : [...otherTags, tag]);
-  }
-
   function addNewTag(): boolean {
     const isValid =
       newTag.trim() === "" || applyTags([...new Set([...selectedTags, newTag.trim()])]);
@@ -63,7 +59,7 @@ export function TagEditor({ initialTags, onChange, onClose }: TagEditorProps) {
               role="checkbox"
               label={tag}
               isSelected={selectedTags.includes(tag)}
-              onPress={() => toggleTag(tag)}
+              onPress={() => applyTags([...toggleItems(selectedTags, [tag])])}
             />
           ))}
         </View>

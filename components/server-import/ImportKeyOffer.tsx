@@ -13,6 +13,7 @@ import { Section } from "~/components/ui/Section";
 import { useOverlays } from "~/hooks/useOverlays";
 import { useServices } from "~/hooks/useServices";
 import type { Server } from "~/lib/servers/server";
+import { toggleItems } from "~/lib/toggle-items";
 
 /** The last step of an import. No server is preselected, so a file never decides where a key is used. */
 export function ImportKeyOffer({ servers }: { servers: Server[] }) {
@@ -24,11 +25,7 @@ export function ImportKeyOffer({ servers }: { servers: Server[] }) {
   const [serverIds, setServerIds] = useState<string[]>([]);
   const areAllSelected = serverIds.length === servers.length;
   const returnToDashboard = () => router.dismissTo("/");
-
-  function toggleServer({ id }: Server): void {
-    const otherIds = serverIds.filter((serverId) => serverId !== id);
-    setServerIds(serverIds.includes(id) ? otherIds : [...otherIds, id]);
-  }
+  const toggleServers = (ids: string[]) => setServerIds([...toggleItems(serverIds, ids)]);
 
   function assignKey(selectedKeyId: string): void {
     keyLoginActions.assignKey(serverIds, selectedKeyId);
@@ -54,14 +51,14 @@ export function ImportKeyOffer({ servers }: { servers: Server[] }) {
                 role="checkbox"
                 label={t("common.all")}
                 isSelected={areAllSelected}
-                onPress={() => setServerIds(areAllSelected ? [] : servers.map(({ id }) => id))}
+                onPress={() => toggleServers(servers.map(({ id }) => id))}
               />
             }
           >
             <ServerPicker
               servers={servers}
               selection={{ role: "checkbox", serverIds }}
-              onSelect={toggleServer}
+              onSelect={({ id }) => toggleServers([id])}
             />
           </Section>
         )}

@@ -16,7 +16,7 @@ import { ScrollContent } from "~/components/ui/ScrollContent";
 import { useServers } from "~/hooks/useServers";
 import { filterServers, listTags } from "~/lib/servers/server-list";
 import type { Snippet } from "~/lib/snippets/snippet";
-import { toggleServerIds } from "~/lib/snippets/targets";
+import { toggleItems } from "~/lib/toggle-items";
 import { useRunLauncher } from "./useRunLauncher";
 
 /** Picks the servers of one run, singly or by tag. */
@@ -40,7 +40,7 @@ export function TargetSelection({ snippet }: { snippet: Snippet }) {
         role="checkbox"
         label={label}
         isSelected={serverIds.every((id) => selectedIds.has(id))}
-        onPress={() => setSelectedIds(toggleServerIds(selectedIds, serverIds))}
+        onPress={() => setSelectedIds(toggleItems(selectedIds, serverIds))}
       />
     );
   }
@@ -78,7 +78,7 @@ export function TargetSelection({ snippet }: { snippet: Snippet }) {
         <ServerPicker
           servers={servers}
           selection={{ role: "checkbox", serverIds: targetIds }}
-          onSelect={({ id }) => setSelectedIds(toggleServerIds(selectedIds, [id]))}
+          onSelect={({ id }) => setSelectedIds(toggleItems(selectedIds, [id]))}
         />
       </ScrollContent>
       <KeyboardStickyView>

@@ -1,4 +1,5 @@
 import { AppError } from "~/lib/errors/app-error";
+import { joinNames } from "~/lib/text/join-names";
 import type { Server } from "./server";
 
 const MAX_LISTED_NAME_COUNT = 8;
@@ -8,11 +9,8 @@ export function createInUseError(
   code: "keyInUse" | "jumpHostInUse",
   dependentServers: Server[]
 ): AppError {
-  const names = dependentServers.slice(0, MAX_LISTED_NAME_COUNT).map(({ name }) => name);
-  const unlistedCount = dependentServers.length - names.length;
-  if (unlistedCount > 0) names.push(`+${unlistedCount}`);
-
+  const names = dependentServers.map(({ name }) => name);
   return new AppError(code, `${dependentServers.length} servers depend on the item`, {
-    values: { names: names.join(", ") },
+    values: { names: joinNames(names, MAX_LISTED_NAME_COUNT) },
   });
 }

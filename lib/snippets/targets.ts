@@ -1,14 +1,6 @@
 import type { Snippet } from "./snippet";
 import { getRunCategory, type SnippetRun } from "./snippet-run";
 
-/** Removes `serverIds` from the selection when it holds all of them, and adds them otherwise. */
-export function toggleServerIds(selectedIds: Set<string>, serverIds: string[]): Set<string> {
-  if (!serverIds.every((id) => selectedIds.has(id))) return new Set([...selectedIds, ...serverIds]);
-
-  const removedIds = new Set(serverIds);
-  return new Set([...selectedIds].filter((id) => !removedIds.has(id)));
-}
-
 function hasSameCommand(snippet: Snippet, run: SnippetRun): boolean {
   return snippet.command === run.command && snippet.usesSudo === run.usesSudo;
 }
