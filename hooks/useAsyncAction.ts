@@ -1,9 +1,10 @@
 import { useRef, useState } from "react";
-import { type AppError, convertToAppError } from "~/lib/errors/app-error";
+import { type AppError, convertToAppError, hasErrorCode } from "~/lib/errors/app-error";
 
 interface ActionState<Result> {
   isRunning: boolean;
   result?: Result;
+  /** Undefined for an action that the user has cancelled. */
   error?: AppError;
 }
 
@@ -22,7 +23,8 @@ export function useAsyncAction<Arguments extends unknown[], Result>(
     try {
       setState({ isRunning: false, result: await action(...actionArguments) });
     } catch (error) {
-      setState({ isRunning: false, error: convertToAppError(error) });
+      const isCancelled = hasErrorCode(error, "cancelled");
+      setState({ isRunning: false, error: isCancelled ? undefined : convertToAppError(error) });
     } finally {
       isRunningRef.current = false;
     }

@@ -57,9 +57,7 @@ export function ContainerForm({ server }: { server: Server }) {
         <CreationOutput progress={progress} onCancel={cancelCreation} />
       ) : (
         <ScrollContent>
-          {submission.error && submission.error.code !== "cancelled" && (
-            <ErrorNotice error={submission.error} />
-          )}
+          {submission.error && <ErrorNotice error={submission.error} />}
           <ImageFields form={form} serverId={server.id} />
           <PortFields form={form} />
           <EnvironmentFields form={form} />

@@ -65,7 +65,7 @@ export function KeyImportForm({ onImported, onClose }: KeyImportFormProps) {
         value={pastedText}
         onChangeText={setPastedText}
       />
-      {error && error.code !== "cancelled" && <ErrorNotice error={error} />}
+      {error && <ErrorNotice error={error} />}
       <SheetActions onCancel={onClose}>
         <Button
           label={t("keys.import.action")}

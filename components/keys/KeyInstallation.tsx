@@ -61,7 +61,7 @@ export function KeyInstallation({ sshKey }: { sshKey: SshKey }) {
     }
     return (
       <ScrollContent>
-        {error && error.code !== "cancelled" && (
+        {error && (
           <ErrorNotice error={error}>
             <Text variant="mono" className="mt-1.5">
               {targetServerName}
