@@ -14,6 +14,11 @@ export function useServerMenu(server: Server) {
   const { showMenu } = useOverlays();
   const confirmAndDeleteServer = useServerDeletion();
 
+  async function deleteServer(): Promise<void> {
+    const isDeleted = await confirmAndDeleteServer(server);
+    if (isDeleted && router.canDismiss()) router.dismissTo("/");
+  }
+
   return function showServerMenu(leadingItems: MenuItem[] = []): void {
     showMenu({
       title: server.name,
@@ -34,7 +39,7 @@ export function useServerMenu(server: Server) {
           label: t("common.delete"),
           icon: Trash,
           isDestructive: true,
-          onPress: () => confirmAndDeleteServer(server),
+          onPress: deleteServer,
         },
       ],
     });
