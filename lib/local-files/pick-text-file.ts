@@ -1,4 +1,4 @@
-import { AppError, type ErrorCode } from "~/lib/errors/app-error";
+import { AppError, type ErrorCode, getErrorMessage } from "~/lib/errors/app-error";
 import type { LocalFile, LocalFiles } from "./local-files";
 
 interface SizeLimit {
@@ -7,10 +7,18 @@ interface SizeLimit {
   errorCode: ErrorCode;
 }
 
+function decodeText(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+  } catch (error) {
+    throw new AppError("notUtf8", getErrorMessage(error));
+  }
+}
+
 async function readText(localFiles: LocalFiles, { uri, size }: LocalFile): Promise<string> {
   const reader = await localFiles.openFile(uri);
   try {
-    return new TextDecoder().decode(await reader.readBytes(0, size));
+    return decodeText(await reader.readBytes(0, size));
   } finally {
     await reader.close();
   }

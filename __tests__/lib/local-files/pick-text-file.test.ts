@@ -25,6 +25,15 @@ it("refuses a file over the limit", async () => {
   await expect(result).rejects.toMatchObject({ code: "importTooLarge" });
 });
 
+it.each([
+  ["Latin-1", Buffer.from("café", "latin1")],
+  ["UTF-16", Buffer.from("\ufeffa", "utf16le")],
+])("refuses a file in %s", async (_encoding, content) => {
+  const result = pickTextFile(createFilesWithPick(content), LIMIT);
+
+  await expect(result).rejects.toMatchObject({ code: "notUtf8" });
+});
+
 it.each(["small", "over the limit"])("deletes the copy of a file that is %s", async (content) => {
   const localFiles = createFilesWithPick(content);
 
