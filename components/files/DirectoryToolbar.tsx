@@ -49,7 +49,7 @@ export function DirectoryToolbar({
       label: t("files.path"),
       hint: t("files.goToPath.hint"),
       submitLabel: t("files.open"),
-      kind: "verbatim",
+      kind: "code",
       initialValue,
       async onSubmit(typedPath) {
         const remoteFile = await browser.goToPath(typedPath);
