@@ -1,18 +1,11 @@
 // Builds the Hermes bundles and the native projects without a platform SDK, and checks them.
 import { execFileSync } from "node:child_process";
-import {
-  cpSync,
-  mkdtempSync,
-  readdirSync,
-  readFileSync,
-  rmSync,
-  statSync,
-  symlinkSync,
-} from "node:fs";
+import { cpSync, mkdtempSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
+import LICENSES from "~/assets/licenses.json";
+import { OUTPUT_DIRECTORY, PLATFORMS, readPhoneBundle } from "./phone-bundles";
 
-const OUTPUT_DIRECTORY = "build/phone";
 const MAX_BUNDLE_BYTES = 9_000_000;
 const REQUIRED_PACKAGES = ["ssh2", "react-native-quick-crypto", "react-native-tcp-socket"];
 const PREBUILD_INPUTS = [
@@ -30,27 +23,26 @@ function runExpo(expoArguments: string[], cwd = "."): void {
 }
 
 function checkBundle(platform: string): void {
-  const directoryPath = join(OUTPUT_DIRECTORY, "_expo/static/js", platform);
-  const bundleName = readdirSync(directoryPath).find((name) => name.endsWith(".hbc"));
-  if (!bundleName) throw new Error(`${directoryPath} holds no Hermes bundle`);
-
-  const bundlePath = join(directoryPath, bundleName);
-  const { sources }: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, "utf8"));
+  const { byteCount, sources, packageDirectoriesByName } = readPhoneBundle(platform);
 
   const forbiddenSource = sources.find((source) => /^\/?(dev|test|__tests__)\//.test(source));
   if (forbiddenSource) throw new Error(`the ${platform} bundle holds ${forbiddenSource}`);
 
-  const missingPackage = REQUIRED_PACKAGES.find(
-    (name) => !sources.some((source) => source.includes(`node_modules/${name}/`))
-  );
+  const missingPackage = REQUIRED_PACKAGES.find((name) => !packageDirectoriesByName.has(name));
   if (missingPackage) throw new Error(`the ${platform} bundle lacks ${missingPackage}`);
 
-  const { size } = statSync(bundlePath);
-  if (size > MAX_BUNDLE_BYTES) {
-    throw new Error(`the ${platform} bundle has ${size} bytes, limit ${MAX_BUNDLE_BYTES}`);
+  const unlistedPackage = [...packageDirectoriesByName.keys()].find(
+    (packageName) => !LICENSES.some(({ name }) => name === packageName)
+  );
+  if (unlistedPackage) {
+    throw new Error(`assets/licenses.json lacks ${unlistedPackage}: run npm run build:licenses`);
+  }
+
+  if (byteCount > MAX_BUNDLE_BYTES) {
+    throw new Error(`the ${platform} bundle has ${byteCount} bytes, limit ${MAX_BUNDLE_BYTES}`);
   }
   console.log(
-    `${platform}: ${(size / 1e6).toFixed(2)} MB of bytecode from ${sources.length} modules`
+    `${platform}: ${(byteCount / 1e6).toFixed(2)} MB of bytecode from ${sources.length} modules`
   );
 }
 
@@ -69,14 +61,10 @@ function checkPrebuild(): void {
 
 runExpo([
   "export",
-  "--platform",
-  "android",
-  "--platform",
-  "ios",
+  ...PLATFORMS.flatMap((platform) => ["--platform", platform]),
   "--source-maps",
   "--output-dir",
   OUTPUT_DIRECTORY,
 ]);
-checkBundle("android");
-checkBundle("ios");
+PLATFORMS.forEach(checkBundle);
 checkPrebuild();
