@@ -1,4 +1,5 @@
 import { test } from "~/test/e2e/preview-app";
+import { createTouchDriver } from "~/test/e2e/touch-driver";
 
 /** Enough polls to draw the charts. */
 const CHART_HISTORY_MS = 20_000;
@@ -27,6 +28,15 @@ test("dashboard controls", async ({ app, t }) => {
   await app.pressControl(t("common.search"));
   await app.fillField(t("servers.search"), "mail");
   await app.saveScreenshot("dashboard-no-results");
+});
+
+test("card swipe", async ({ app, page, t }) => {
+  await app.getText(t("metrics.load")).waitFor();
+  const bounds = await app.getControl(/db-primary/).boundingBox();
+  if (!bounds) throw new Error("the Dashboard does not show db-primary");
+
+  await (await createTouchDriver(page)).startLeftSwipe({ x: bounds.x + 250, y: bounds.y + 40 });
+  await app.saveScreenshot("dashboard-swipe");
 });
 
 test("no network", async ({ app, page, t }) => {

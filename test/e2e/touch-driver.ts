@@ -16,7 +16,16 @@ export async function createTouchDriver(page: Page) {
     await devTools.send("Input.dispatchTouchEvent", { type, touchPoints });
   }
 
+  async function startLeftSwipe({ x, y }: TouchPoint): Promise<void> {
+    await sendTouch("touchStart", { x, y });
+    for (const distance of [20, 40, 80, 160]) {
+      await sendTouch("touchMove", { x: x - distance, y });
+    }
+  }
+
   return {
+    startLeftSwipe,
+
     /** Moves each finger from its start point to its end point. */
     async dragFingers(startPoints: TouchPoint[], endPoints: TouchPoint[]): Promise<void> {
       await sendTouch("touchStart", ...startPoints);
@@ -24,11 +33,8 @@ export async function createTouchDriver(page: Page) {
       await sendTouch("touchEnd");
     },
 
-    async swipeLeft({ x, y }: TouchPoint): Promise<void> {
-      await sendTouch("touchStart", { x, y });
-      for (const distance of [20, 40, 80, 160]) {
-        await sendTouch("touchMove", { x: x - distance, y });
-      }
+    async swipeLeft(startPoint: TouchPoint): Promise<void> {
+      await startLeftSwipe(startPoint);
       await sendTouch("touchEnd");
     },
 
