@@ -1,4 +1,3 @@
-import { useTranslation } from "react-i18next";
 import { NoNetworkNotice } from "~/components/polling/NoNetworkNotice";
 import { ServerRemedyButton } from "~/components/servers/ServerRemedyButton";
 import { ErrorNotice } from "~/components/ui/ErrorNotice";
@@ -10,7 +9,6 @@ import type { Server } from "~/lib/servers/server";
 
 /** Says why the metrics below it are not current. */
 export function StaleDataNotice({ server }: { server: Server }) {
-  const { t } = useTranslation();
   const { state, error } = useServerState(server);
   const lastSeenText = useLastSeenText(server);
 
