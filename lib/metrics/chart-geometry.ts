@@ -18,7 +18,7 @@ interface Coordinate {
 }
 
 export function projectPoint(at: number, value: number, scale: ChartScale): Coordinate {
-  const timeFraction = (at - scale.startTime) / Math.max(1, scale.endTime - scale.startTime);
+  const timeFraction = 1 - (scale.endTime - at) / Math.max(1, scale.endTime - scale.startTime);
   const valueFraction = Math.min(1, value / scale.maxValue);
   return { x: timeFraction * scale.width, y: (1 - valueFraction) * scale.height };
 }
@@ -46,6 +46,9 @@ export function buildChartPaths(points: ChartPoint[], scale: ChartScale) {
   let areaPath = "";
 
   for (const segment of projectSegments(points, scale)) {
+    // The first sample is the whole time axis, so its value spans the width.
+    if (scale.startTime === scale.endTime && segment[0]) segment.unshift({ ...segment[0], x: 0 });
+
     const line = `M${segment.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join("L")}`;
     linePath += line;
     areaPath += `${line}V${scale.height}H${segment[0]?.x.toFixed(1)}Z`;

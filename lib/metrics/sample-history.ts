@@ -1,8 +1,6 @@
 import type { MetricSample } from "./metric-sample";
 
 const MAX_SAMPLE_COUNT = 60;
-/** Shortest time axis, in poll intervals. */
-const MIN_AXIS_INTERVALS = 3;
 /** A pause of this many poll intervals is drawn as a gap. */
 const GAP_INTERVALS = 3;
 
@@ -22,12 +20,8 @@ export function calculateTimeAxis(samples: MetricSample[], pollSec: number): Tim
   const intervalMs = pollSec * 1000;
   const endTime = samples.at(-1)?.at ?? 0;
   const earliestTime = endTime - 2 * MAX_SAMPLE_COUNT * intervalMs;
-  const firstTime =
+  const startTime =
     samples.find(({ at, cpuPct }) => at >= earliestTime && cpuPct !== null)?.at ?? endTime;
 
-  return {
-    startTime: Math.min(firstTime, endTime - MIN_AXIS_INTERVALS * intervalMs),
-    endTime,
-    maxGapMs: GAP_INTERVALS * intervalMs,
-  };
+  return { startTime, endTime, maxGapMs: GAP_INTERVALS * intervalMs };
 }

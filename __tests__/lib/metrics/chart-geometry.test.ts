@@ -37,6 +37,12 @@ it("leaves a gap at a sample without a value", () => {
   ).toBe("M0.0 100.0M10.0 50.0");
 });
 
+it("draws the first sample across the width", () => {
+  const { linePath } = buildChartPaths([{ at: 100, value: 25 }], { ...SCALE, startTime: 100 });
+
+  expect(linePath).toBe("M0.0 75.0L100.0 75.0");
+});
+
 it.each([
   [0, 1],
   [1.2, 2],
