@@ -33,3 +33,8 @@ export function parseSystemInfo(osRelease: string, uname: string): SystemInfo {
   const kernel = uname.trim().slice(0, 100) || null;
   return { osName: prettyName ?? kernel?.split(" ")[0] ?? null, kernel };
 }
+
+/** "Debian 12" for "Debian GNU/Linux 12 (bookworm)". */
+export function shortenOsName(osName: string): string {
+  return osName.replace(/ GNU\/Linux| \(.*\)$/g, "");
+}

@@ -5,7 +5,8 @@ import { advanceTime } from "~/test/jest/render-app";
 import { renderOverview } from "~/test/jest/render-overview";
 
 it.each([
-  "Debian GNU/Linux 12 · up 3 days",
+  "Debian 12 · up 3 days",
+  "Debian GNU/Linux 12",
   "2 cores · load 1.32, 1.10, 0.94",
   "4.0 of 8.0 GB",
   "40 of 100 GB · 40%",
