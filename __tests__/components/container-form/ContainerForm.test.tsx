@@ -36,6 +36,18 @@ it("previews the command for a loopback port", async () => {
   expect(screen.getByText("docker run -d -p 127.0.0.1:8080:80 -- nginx:1.25")).toBeOnTheScreen();
 });
 
+it.each([
+  ["Add variable", { Variable: "TZ", Value: "UTC" }, "-e 'TZ=UTC'"],
+  ["Add volume", { "Host path or volume": "cache", "Container path": "/data" }, "-v cache:/data"],
+])("previews the row of %s", async (addLabel, textsByLabel, expectedOption) => {
+  await renderFilledForm();
+  await pressControl(addLabel);
+
+  for (const [label, text] of Object.entries(textsByLabel)) await fillField(label, text);
+
+  expect(screen.getByText(expectedOption, { exact: false })).toBeOnTheScreen();
+});
+
 it("runs nothing for an invalid port", async () => {
   const { commands } = await renderFilledForm("70000");
 

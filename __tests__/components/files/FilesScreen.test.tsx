@@ -55,6 +55,18 @@ it("shows hidden files on request", async () => {
   expect(screen.getByText(".env")).toBeOnTheScreen();
 });
 
+it("sorts by size on request", async () => {
+  await renderFiles({ "a.txt": "1", "b.txt": "123" });
+  await pressControl("Sort by");
+
+  await pressControl("Largest first", "radio");
+
+  expect(screen.getAllByText(/\.txt$/).map(({ props }) => props.children)).toEqual([
+    "b.txt",
+    "a.txt",
+  ]);
+});
+
 it("explains a directory that the account cannot read", async () => {
   await renderFiles({ private: ["", { type: "directory", errorCode: "permissionDenied" }] });
 

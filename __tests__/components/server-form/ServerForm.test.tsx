@@ -109,6 +109,35 @@ describe("a saved server", () => {
   });
 });
 
+describe("tags", () => {
+  async function openTagEditor() {
+    const otherServers = [buildServer({ name: "db", tags: ["production"] })];
+    const getServer = await renderEditForm({ otherServers });
+    await pressControl(/^Tags/);
+    return getServer;
+  }
+
+  it("takes a tag of another server", async () => {
+    const getServer = await openTagEditor();
+    await pressControl("production", "checkbox");
+    await pressControl("Done");
+
+    await pressControl("Save");
+
+    expect(getServer().tags).toEqual(["production"]);
+  });
+
+  it("adds a typed tag on Done", async () => {
+    const getServer = await openTagEditor();
+    await fillField("New tag", " staging ");
+    await pressControl("Done");
+
+    await pressControl("Save");
+
+    expect(getServer().tags).toEqual(["staging"]);
+  });
+});
+
 describe("jump host", () => {
   const otherServers = [
     buildServer({ id: "bastion", name: "bastion", host: "bastion.localhost" }),

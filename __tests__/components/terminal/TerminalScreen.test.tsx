@@ -5,6 +5,7 @@ import { router } from "expo-router";
 import { createTestAdapters } from "~/test/fakes/create-test-adapters";
 import {
   advanceTime,
+  fillField,
   flushUpdates,
   PHONE_WINDOW,
   pressControl,
@@ -92,6 +93,17 @@ describe("sessions", () => {
     await pressControl("Dashboard", "tab");
 
     expect(deactivateKeepAwake).toHaveBeenCalledWith(tag);
+  });
+
+  it("shows the match count of a search", async () => {
+    const { page } = await renderTerminal();
+    await pressControl("Session actions");
+    await pressControl("Search output");
+    await fillField("Search output", "error");
+
+    await page.sendEvent({ type: "searchResult", matchIndex: 2, matchCount: 3 });
+
+    expect(screen.getByText("3/3")).toBeOnTheScreen();
   });
 
   it("saves and applies the font size of a pinch", async () => {
