@@ -118,3 +118,12 @@ test("import", async ({ app, page, t }) => {
   await app.pressControl(/app-1/, "checkbox");
   await app.saveScreenshot("import-key-offer");
 });
+
+test("import of a file that is not UTF-8", async ({ app, page, t }) => {
+  const buffer = Buffer.from("\ufeffHost nas", "utf16le");
+  queuePickedFiles(page, { name: "config", mimeType: "text/plain", buffer });
+  await app.openPath("/servers/import");
+  await app.pressControl(t("serverImport.chooseFile"));
+  await app.getText(t("errors.notUtf8.title")).waitFor();
+  await app.saveScreenshot("import-not-utf8");
+});
